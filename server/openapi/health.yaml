@@ -1,0 +1,16 @@
+paths:
+  health:
+    get:
+      operationId: getHealth
+      summary: Answer 200 when the database answers
+      security: []
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status]
+                properties: { status: { type: string, enum: [ok] } }
+        default: { $ref: ./common.yaml#/responses/Error }

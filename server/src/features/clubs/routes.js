@@ -1,0 +1,2 @@
+export function addPublicClubRoutes() {}
+export function addClubRoutes() {}

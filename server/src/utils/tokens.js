@@ -1,0 +1,10 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+export function generateToken() {
+  return randomBytes(32).toString('base64url');
+}
+
+/** Tokens have 256 random bits, so an unsalted fast hash is enough for storage. */
+export function hashToken(token) {
+  return createHash('sha256').update(token).digest();
+}
