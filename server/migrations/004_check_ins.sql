@@ -1,5 +1,6 @@
 -- Up Migration
 
+-- Baselines and streaks are derived on read, so a late or edited check-in cannot leave them stale.
 CREATE TABLE check_ins (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   athlete_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -19,4 +20,4 @@ CREATE TABLE check_ins (
   submitted_at timestamptz NOT NULL,
   UNIQUE (athlete_id, local_date)
 );
-CREATE INDEX check_ins_club_id ON check_ins (club_id);
+CREATE INDEX check_ins_club_history ON check_ins (club_id, athlete_id, local_date) INCLUDE (score);

@@ -13,7 +13,10 @@ CREATE TABLE health_metrics (
   local_date date NOT NULL,
   source text NOT NULL CHECK (source IN ('health_connect', 'manual')),
   external_id text,
+  -- occurredAt of a manual value, which orders the manual values of a date. Null when synced.
+  entered_at timestamptz,
   UNIQUE (athlete_id, external_id)
 );
 CREATE INDEX health_metrics_history ON health_metrics (athlete_id, type, measured_at DESC, id DESC);
+CREATE INDEX health_metrics_local_date ON health_metrics (athlete_id, type, local_date);
 CREATE INDEX health_metrics_club_id ON health_metrics (club_id);

@@ -67,7 +67,9 @@ paths:
                 required: [storedCount, skippedCount]
                 properties:
                   storedCount: { type: integer, description: Rows inserted or changed. }
-                  skippedCount: { type: integer }
+                  skippedCount:
+                    type: integer
+                    description: Readings that are out of range, 0 or in the future.
         default: { $ref: ./common.yaml#/responses/Error }
   metric:
     delete:
