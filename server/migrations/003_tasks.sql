@@ -33,6 +33,9 @@ CREATE TABLE task_batches (
   withdrawn_at timestamptz
 );
 CREATE INDEX task_batches_team_id ON task_batches (team_id, created_at DESC, id DESC);
+-- Finds the batches of the 30-day rate without reading the rest of the season.
+CREATE INDEX task_batches_rate_window ON task_batches (team_id, COALESCE(deadline, created_at))
+  WHERE withdrawn_at IS NULL;
 CREATE INDEX task_batches_coach_id ON task_batches (coach_id);
 CREATE INDEX task_batches_template_id ON task_batches (template_id);
 
@@ -56,7 +59,9 @@ CREATE TABLE nudges (
   assignment_id uuid NOT NULL REFERENCES task_assignments ON DELETE CASCADE,
   athlete_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   coach_id uuid REFERENCES users ON DELETE SET NULL,
-  sent_at timestamptz NOT NULL
+  sent_at timestamptz NOT NULL,
+  -- True while the gateway call runs: the row counts toward the limits, but nobody sees it yet.
+  is_pending boolean NOT NULL DEFAULT false
 );
 CREATE INDEX nudges_assignment_id ON nudges (assignment_id, sent_at DESC);
 CREATE INDEX nudges_athlete_id ON nudges (athlete_id, sent_at);

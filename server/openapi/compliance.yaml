@@ -44,6 +44,7 @@ paths:
     get:
       operationId: exportCompliance
       summary: One row per assignment, in the coach's language (coach)
+      description: Leaves out withdrawn tasks and athletes who are no longer active in the team.
       parameters:
         - { $ref: ./common.yaml#/parameters/Id }
       responses:
@@ -83,7 +84,7 @@ schemas:
       completionRate: { type: integer, nullable: true }
       inProgressCount:
         type: integer
-        description: Tasks with an open assignment that is not overdue.
+        description: Tasks of the last 30 days, or due later, with an open assignment that is not overdue.
       overdueCount:
         type: integer
         description: Overdue assignments of the last 30 days.
