@@ -1,5 +1,10 @@
 -- Up Migration
 
+-- Removes case and accents, so that names sort and match the same under every database collation.
+CREATE FUNCTION fold_text(value text) RETURNS text
+LANGUAGE sql IMMUTABLE
+AS $$ SELECT lower(regexp_replace(normalize(value, NFD), '[\u0300-\u036f]', '', 'g')) $$;
+
 CREATE TABLE clubs (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
@@ -41,6 +46,8 @@ CREATE TABLE teams (
   deleted_at timestamptz
 );
 CREATE INDEX teams_club_id ON teams (club_id);
+CREATE UNIQUE INDEX teams_unique_name_per_club ON teams (club_id, lower(name))
+  WHERE deleted_at IS NULL;
 
 -- A deactivated member keeps their rows, so that reactivation restores their teams.
 CREATE TABLE team_members (

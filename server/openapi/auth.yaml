@@ -71,6 +71,8 @@ paths:
       operationId: getMagicLinkPage
       summary: The page that the e-mail links to; it does not consume the token
       security: []
+      # Mail and chat apps append tracking parameters to links.
+      x-eov-allow-unknown-query-parameters: true
       parameters:
         - name: token
           in: query

@@ -120,6 +120,8 @@ paths:
       operationId: getJoinPage
       summary: The page behind the QR code; it does not look the code up
       security: []
+      # Mail and chat apps append tracking parameters to links.
+      x-eov-allow-unknown-query-parameters: true
       parameters:
         - name: code
           in: path

@@ -1,4 +1,6 @@
+import { deleteExpiredMagicLinks, deleteExpiredRateLimits } from './features/auth/queries.js';
 import { deleteExpiredSessions } from './features/auth/sessions.js';
+import { deleteExpiredJoinFailures } from './features/clubs/joinLockout.js';
 import { deleteExpiredOperations } from './features/operations/operations.js';
 import { HOUR_MS } from './utils/time.js';
 
@@ -6,6 +8,9 @@ import { HOUR_MS } from './utils/time.js';
 export async function deleteExpiredRecords({ pool, clock }) {
   const now = clock.now();
   await deleteExpiredSessions(pool, now);
+  await deleteExpiredMagicLinks(pool, now);
+  await deleteExpiredRateLimits(pool, now);
+  await deleteExpiredJoinFailures(pool, now);
   await deleteExpiredOperations(pool, now);
 }
 

@@ -24,7 +24,7 @@ export function findProfile(db, caller, now) {
          FROM active_team_members members
          JOIN teams ON teams.id = members.team_id
          WHERE members.user_id = users.id
-         ORDER BY lower(teams.name)
+         ORDER BY fold_text(teams.name)
        ) AS teams,
        ARRAY(
          SELECT coaches.display_name FROM users coaches
@@ -34,7 +34,7 @@ export function findProfile(db, caller, now) {
            JOIN active_team_members coach USING (team_id)
            WHERE athlete.user_id = users.id AND athlete.kind = 'athlete' AND coach.kind = 'coach'
          )
-         ORDER BY lower(coaches.display_name)
+         ORDER BY fold_text(coaches.display_name)
        ) AS coach_names
      FROM users
      WHERE users.id = $1`,
@@ -63,5 +63,18 @@ export async function updateProfile(db, userId, changes) {
       reminderTime !== undefined,
       reminderTime,
     ],
+  );
+}
+
+/** The foreign keys delete the user's records, and clear `coach_id` on sent tasks and nudges. */
+export async function deleteUser(db, { id, email }) {
+  await db.query('DELETE FROM magic_links WHERE email = $1', [email]);
+  await db.query('DELETE FROM users WHERE id = $1', [id]);
+}
+
+export async function insertCompletedDeletionRequest(db, userId, now) {
+  await db.query(
+    'INSERT INTO deletion_requests (user_id, created_at, completed_at) VALUES ($1, $2, $2)',
+    [userId, now],
   );
 }

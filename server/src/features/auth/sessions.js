@@ -70,6 +70,23 @@ export async function deleteSession(db, tokenHash) {
   await db.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
 }
 
+export async function deleteUserSessions(db, userId) {
+  await db.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
+}
+
+export async function deleteOtherSessions(db, { id, tokenHash }) {
+  await db.query('DELETE FROM sessions WHERE user_id = $1 AND token_hash <> $2', [id, tokenHash]);
+}
+
+/** A null `expiresAt` ends the password reset. Returns false when the session does not exist. */
+export async function setPasswordResetExpiry(db, tokenHash, expiresAt) {
+  const { rowCount } = await db.query(
+    'UPDATE sessions SET password_reset_expires_at = $2 WHERE token_hash = $1',
+    [tokenHash, expiresAt],
+  );
+  return rowCount > 0;
+}
+
 export async function deleteExpiredSessions(db, now) {
   await db.query('DELETE FROM sessions WHERE last_used_at <= $1', [
     addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS),
