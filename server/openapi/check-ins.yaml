@@ -118,10 +118,9 @@ schemas:
     properties:
       localDate: { $ref: ./common.yaml#/schemas/LocalDate }
       checkIn:
-        nullable: true
-        type: object
-        allOf:
+        oneOf:
           - { $ref: '#/schemas/CheckIn' }
+          - { type: object, nullable: true, enum: [null] }
       streak: { $ref: '#/schemas/Streak' }
       recentDays:
         type: array

@@ -27,11 +27,10 @@ paths:
                 required: [metric]
                 properties:
                   metric:
-                    nullable: true
-                    type: object
                     description: Null when a repeated operation finds the value deleted.
-                    allOf:
+                    oneOf:
                       - { $ref: '#/schemas/HealthMetric' }
+                      - { type: object, nullable: true, enum: [null] }
         default: { $ref: ./common.yaml#/responses/Error }
   sync:
     post:

@@ -1,1 +1,48 @@
-export function addTodayRoutes() {}
+import { requireAthlete } from '../../http/access.js';
+import { addDays, getLocalDate } from '../../utils/time.js';
+import { getStreak, listCheckIns } from '../checkIns/queries.js';
+import { listLatestMetrics } from '../metrics/queries.js';
+import { listOpenAssignments } from '../taskAssignments/queries.js';
+
+const RECENT_DAY_COUNT = 7;
+const MAX_TASK_COUNT = 200;
+
+function listRecentDays(checkInsByDate, lastDate) {
+  return Array.from({ length: RECENT_DAY_COUNT }, (_item, index) => {
+    const localDate = addDays(lastDate, index + 1 - RECENT_DAY_COUNT);
+    return { localDate, status: checkInsByDate.get(localDate)?.status ?? null };
+  });
+}
+
+/** Returns the nudges of `tasks`, newest first. */
+function listNudges(tasks) {
+  return tasks
+    .filter((task) => task.nudge)
+    .map(({ id, title, nudge }) => ({ assignmentId: id, title, ...nudge }))
+    .sort((first, second) => new Date(second.sentAt) - new Date(first.sentAt));
+}
+
+export function addTodayRoutes(router, { pool, clock }) {
+  router.get('/me/today', async ({ caller, query }, response) => {
+    requireAthlete(caller);
+    const now = clock.now();
+    const localDate = getLocalDate(now, query.tz);
+    const filter = { visibleClubId: null, athleteId: caller.id, localDate };
+    const [checkIns, streak, tasks, latestMetrics] = await Promise.all([
+      listCheckIns(pool, { ...filter, dayCount: RECENT_DAY_COUNT }),
+      getStreak(pool, filter),
+      listOpenAssignments(pool, { athleteId: caller.id, now, limit: MAX_TASK_COUNT }),
+      listLatestMetrics(pool, filter),
+    ]);
+    const checkInsByDate = new Map(checkIns.map((checkIn) => [checkIn.localDate, checkIn]));
+    response.json({
+      localDate,
+      checkIn: checkInsByDate.get(localDate) ?? null,
+      streak,
+      recentDays: listRecentDays(checkInsByDate, localDate),
+      tasks,
+      nudges: listNudges(tasks),
+      latestMetrics,
+    });
+  });
+}
