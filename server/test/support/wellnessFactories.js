@@ -77,6 +77,16 @@ export async function fetchBody({ api }, path, query = {}) {
   return body;
 }
 
+export function fetchTrends(viewer, athlete, query) {
+  return fetchBody(viewer, `/athletes/${athlete.id}/trends`, query);
+}
+
+/** Returns the first page of the athlete's own readings of `type`. */
+export async function fetchMetricHistory(athlete, type) {
+  const { items } = await fetchBody(athlete, `/athletes/${athlete.id}/metrics/${type}`);
+  return items;
+}
+
 /** Deactivates `athlete` in their club and makes them an active athlete of `team` in `club`. */
 export async function moveAthlete(server, athlete, { club, team }) {
   await server.pool.query("UPDATE memberships SET state = 'deactivated' WHERE user_id = $1", [
