@@ -78,3 +78,38 @@ export async function getBatch({ coach, batch }) {
 export async function listOwnAssignments(athlete, { completed }) {
   return (await athlete.api.get('/task-assignments').query({ completed }).expect(200)).body.items;
 }
+
+export async function getOwnAssignment({ batch, athlete }) {
+  return (await athlete.api.get(getAssignmentPath(batch, athlete)).expect(200)).body;
+}
+
+/** Returns the pending request. */
+export function sendNudge({ coach, batch }, body = {}) {
+  return coach.api.post(`/task-batches/${batch.id}/nudges`).send(body);
+}
+
+/** Follows `nextCursor` and returns the items of every page. */
+export async function listAllPages(user, path, query) {
+  const { body } = await user.api.get(path).query(query).expect(200);
+  if (!body.nextCursor) {
+    return body.items;
+  }
+  return [
+    ...body.items,
+    ...(await listAllPages(user, path, { ...query, cursor: body.nextCursor })),
+  ];
+}
+
+export async function deactivateMember({ manager }, member) {
+  await manager.api
+    .patch(`/memberships/${member.membershipId}`)
+    .send({ state: 'deactivated' })
+    .expect(200);
+}
+
+export async function removeFromTeam(server, { team, athlete }) {
+  await server.pool.query('DELETE FROM team_members WHERE team_id = $1 AND user_id = $2', [
+    team.id,
+    athlete.id,
+  ]);
+}
