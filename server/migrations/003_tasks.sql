@@ -66,3 +66,15 @@ CREATE TABLE nudges (
 CREATE INDEX nudges_assignment_id ON nudges (assignment_id, sent_at DESC);
 CREATE INDEX nudges_athlete_id ON nudges (athlete_id, sent_at);
 CREATE INDEX nudges_coach_id ON nudges (coach_id);
+
+-- PL/pgSQL keeps this an index lookup with a cached plan. Written inline as EXISTS, it can be
+-- planned as a hash of every club's members.
+CREATE FUNCTION is_active_athlete(target_team_id uuid, target_user_id uuid) RETURNS boolean
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN EXISTS (
+    SELECT FROM active_team_members
+    WHERE team_id = target_team_id AND user_id = target_user_id AND kind = 'athlete'
+  );
+END
+$$;

@@ -42,11 +42,10 @@ export async function getTeamCompliance(db, teamId, now) {
 export function listTeamBatches(db, { teamId, now, limit, after }) {
   return queryRows(
     db,
-    `WITH roster AS MATERIALIZED (${TEAM_ATHLETE_IDS})
-     SELECT id, title, is_whole_team, deadline, created_at, withdrawn_at,
+    `SELECT id, title, is_whole_team, deadline, created_at, withdrawn_at,
        (
          SELECT ${TASK_COUNTS} FROM ${ASSIGNMENT_STATES} assignments
-         WHERE batch_id = batches.id AND athlete_id IN (SELECT user_id FROM roster)
+         WHERE batch_id = batches.id AND athlete_id = ANY (ARRAY(${TEAM_ATHLETE_IDS}))
        ) AS counts
      FROM task_batches batches
      WHERE team_id = $2 AND ($5::uuid IS NULL OR (created_at, id) < ($4, $5))

@@ -24,12 +24,7 @@ export const ASSIGNMENT_STATES = `(
       ELSE 'open'
     END AS state,
     COALESCE(completed_at > deadline, false) AS is_late,
-    EXISTS (
-      SELECT FROM active_team_members members
-      WHERE members.team_id = task_batches.team_id
-        AND members.user_id = task_assignments.athlete_id
-        AND members.kind = 'athlete'
-    ) AS is_in_team,
+    is_active_athlete(team_id, athlete_id) AS is_in_team,
     withdrawn_at IS NULL
       AND COALESCE(deadline, created_at) >= $1::timestamptz - interval '720 hours'
       AS is_in_rate_window
