@@ -86,3 +86,13 @@ test('a blank sport and a null reminder time clear their fields', async () => {
 
   assert.deepEqual([body.sport, body.reminderTime], [null, null]);
 });
+
+test('a push token goes to the push gateway', async () => {
+  const user = await createUser(server);
+
+  await user.api.put('/me/push-token').send({ token: 'device', platform: 'ios' }).expect(204);
+
+  assert.deepEqual(server.pushGateway.tokens, [
+    { userId: user.id, token: 'device', platform: 'ios' },
+  ]);
+});

@@ -30,7 +30,9 @@ export async function sendMagicLink({ pool, clock, mailer, config }, { email, lo
   const url = `${config.publicUrl}/auth/magic/open?token=${token}`;
   try {
     await mailer.sendMail({ to: email, ...renderMagicLinkEmail(link.locale, url) });
-  } catch (cause) {
+  } catch ({ code }) {
+    // Only the code is kept: an SMTP reply can quote the address, which must stay out of the log.
+    const cause = Object.assign(new Error('SMTP failed for a magic link.'), { code });
     throw new ApiError('SEND_FAILED', { cause });
   }
 }
