@@ -22,7 +22,7 @@ const STYLES = `
     background: #15161A; text-align: center;
   }
   dt { color: #8A919E; font-size: 12px; font-weight: 700; letter-spacing: 0.08em; text-transform: uppercase; }
-  dd { font-size: min(34px, 8.5vw); font-weight: 800; letter-spacing: 0.1em; -webkit-user-select: all; user-select: all; }
+  dd { font-size: min(34px, 7.5vw); font-weight: 800; letter-spacing: 0.1em; -webkit-user-select: all; user-select: all; }
   a {
     display: block; margin: 24px 0 16px; padding: 16px; border-radius: 16px;
     background: #62B6FF; color: #0B0B0E;

@@ -24,7 +24,7 @@ function failLogins(email, count) {
   return repeatRequest(count, () => postLogin(server, email, 'wrong password'));
 }
 
-function postMagicLinkRequestFrom(ip) {
+function postProxiedRequest(ip) {
   return postMagicLinkRequest(server, generateEmail()).set('X-Forwarded-For', ip);
 }
 
@@ -101,15 +101,15 @@ test('an address receives at most five magic links in ten minutes', async () => 
 
 test('an IP address is limited after 600 requests, and no other with it', async () => {
   for (let batchIndex = 0; batchIndex < 30; batchIndex += 1) {
-    await repeatRequest(20, () => postMagicLinkRequestFrom('192.0.2.1').expect(204));
+    await repeatRequest(20, () => postProxiedRequest('192.0.2.1').expect(204));
   }
 
-  assert.equal((await postMagicLinkRequestFrom('192.0.2.1')).status, 429);
-  assert.equal((await postMagicLinkRequestFrom('192.0.2.2')).status, 204);
+  assert.equal((await postProxiedRequest('192.0.2.1')).status, 429);
+  assert.equal((await postProxiedRequest('192.0.2.2')).status, 204);
 });
 
 test('no key holds an e-mail or IP address', async () => {
-  await postMagicLinkRequestFrom('192.0.2.3').expect(204);
+  await postProxiedRequest('192.0.2.3').expect(204);
 
   const { rows } = await server.pool.query('SELECT key FROM rate_limits');
 

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { deleteExpiredRecords } from '../../src/cleanup.js';
 import { MINUTE_MS } from '../../src/utils/time.js';
 import { collectStatuses, postJoin } from '../support/accountFactories.js';
+import { overlapWrites } from '../support/concurrency.js';
 import { createClub, createUser } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -83,13 +84,16 @@ test("one user's lockout does not affect another", async () => {
 });
 
 test('twenty parallel wrong codes get five lookups', async () => {
-  const user = await createUserWithFailures(20);
+  const user = await createUser(server);
+
+  await overlapWrites(server, { table: 'join_failures', overlapCount: 6 }, () =>
+    sendWrongCodes(user, 20),
+  );
 
   // Each lookup of a wrong code records one failure.
   const { rowCount } = await server.pool.query('SELECT FROM join_failures WHERE user_id = $1', [
     user.id,
   ]);
-
   assert.equal(rowCount, 5);
 });
 
