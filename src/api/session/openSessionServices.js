@@ -1,0 +1,76 @@
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+import { openObservableStore } from '@/storage/observableStore';
+import { createPersistOptions } from '@/storage/queryPersister';
+import { storageKeys } from '@/storage/storageKeys';
+
+import { createHttpClient } from '../httpClient';
+import { createOperationQueue } from '../offlineQueue/operationQueue';
+import { sendOperation } from '../offlineQueue/sendOperation';
+import { createQueryClient } from '../queryClient';
+import { queryKeys } from '../queryKeys';
+
+export function openSignedOutServices({ apiUrl }) {
+  return { userId: null, http: createHttpClient({ apiUrl }), queryClient: createQueryClient() };
+}
+
+/**
+ * Builds everything that belongs to one user: HTTP client, query cache, offline queue and
+ * preferences. Nothing of it is shared with the next user of the phone.
+ */
+export async function openSessionServices({
+  apiUrl,
+  session: { token, userId },
+  onUnauthenticated,
+}) {
+  const queryClient = createQueryClient();
+  const persistOptions = { ...createPersistOptions(userId), queryClient };
+  const [operationStore, preferenceStore] = await Promise.all([
+    openObservableStore(storageKeys.getOperationQueueKey(userId), []),
+    openObservableStore(storageKeys.getPreferencesKey(userId), {}),
+    // The library removes an unreadable cache before it rejects; the server refills it.
+    persistQueryClientRestore(persistOptions).catch(console.warn),
+  ]);
+
+  function handleError({ code }) {
+    if (code === 'UNAUTHENTICATED') {
+      onUnauthenticated();
+    } else if (code === 'MEMBERSHIP_INACTIVE' || code === 'FORBIDDEN') {
+      // The profile decides which screens the user gets.
+      queryClient.invalidateQueries({ queryKey: queryKeys.profile });
+    }
+  }
+
+  const http = createHttpClient({ apiUrl, token, onError: handleError });
+  const operationQueue = createOperationQueue({
+    store: operationStore,
+    sendOperation: (operation) => sendOperation({ http, queryClient }, operation),
+  });
+
+  return {
+    userId,
+    http,
+    queryClient,
+    operationQueue,
+    preferenceStore,
+    /** Starts persisting the cache and sending the queue. Returns a function that stops both. */
+    startServices() {
+      const stopPersisting = persistQueryClientSubscribe(persistOptions);
+      const stopSending = operationQueue.startSending();
+      return () => {
+        stopPersisting();
+        stopSending();
+      };
+    },
+    async clearCache() {
+      queryClient.clear();
+      await persistOptions.persister.removeClient();
+    },
+    async eraseUserData() {
+      await Promise.all([operationStore.remove(), preferenceStore.remove()]);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export const taskOperationTypes = {};
+
+export function storeOpenAssignments() {}
