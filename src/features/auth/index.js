@@ -1,0 +1,6 @@
+export function SignInScreen() {
+  return null;
+}
+export function ChooseNameScreen() {
+  return null;
+}

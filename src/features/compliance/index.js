@@ -1,0 +1,6 @@
+export function ComplianceScreen() {
+  return null;
+}
+export function TaskBatchScreen() {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function SquadScreen() {
+  return null;
+}
+export function AthleteDetailScreen() {
+  return null;
+}

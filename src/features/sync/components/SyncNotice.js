@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { useIsOnline } from '@/api/connectivity';
+import { useOperationQueue, useOperations } from '@/api/offlineQueue/useOperations';
+import { Notice, Row } from '@/shared/components';
+import { useNow } from '@/shared/hooks/useNow';
+import { useTranslation } from '@/shared/i18n';
+import { toLocalDate } from '@/shared/utils/time';
+
+import { PendingSyncBadge } from './PendingSyncBadge';
+
+function StaleDataNotice({ query, isOnline, pendingCount }) {
+  const { t, formatTime, formatDayAndTime } = useTranslation();
+  const queue = useOperationQueue();
+  const now = useNow();
+  const isFromToday = toLocalDate(query.dataUpdatedAt) === toLocalDate(now);
+  const time = isFromToday
+    ? formatTime(query.dataUpdatedAt)
+    : formatDayAndTime(query.dataUpdatedAt, now);
+
+  function retrySync() {
+    queue.sendPending();
+    query.refetch();
+  }
+
+  return (
+    <Notice
+      icon={isOnline ? CloudOff : WifiOff}
+      title={t(isOnline ? 'sync.refreshFailed' : 'sync.offline')}
+      message={t('sync.lastUpdated', { time })}
+      onPress={retrySync}
+    >
+      {pendingCount > 0 && (
+        <Row>
+          <PendingSyncBadge count={pendingCount} />
+        </Row>
+      )}
+    </Notice>
+  );
+}
+
+/**
+ * Goes at the top of every screen that reads `query`. It says when the data on screen could not be
+ * refreshed, and leads to operations that the server refused.
+ */
+export function SyncNotice({ query }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { pendingOperations, refusedOperations } = useOperations();
+  const isStale = query.data !== undefined && (!isOnline || query.isError);
+
+  return (
+    <>
+      {isStale && (
+        <StaleDataNotice
+          query={query}
+          isOnline={isOnline}
+          pendingCount={pendingOperations.length}
+        />
+      )}
+      {refusedOperations.length > 0 && (
+        <Notice
+          tone="red"
+          icon={CircleAlert}
+          title={t('sync.notSent.count', { count: refusedOperations.length })}
+          message={t('sync.notSent.hint')}
+          onPress={() => navigation.navigate('NotSent')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+export function AssignTaskScreen() {
+  return null;
+}
+export function EditTaskScreen() {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function LibraryScreen() {
+  return null;
+}
+export function TemplateEditorScreen() {
+  return null;
+}
