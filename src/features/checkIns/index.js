@@ -1,3 +1,6 @@
-export function CheckInScreen() {
-  return null;
-}
+export { BaselineBadge } from './components/BaselineBadge';
+export { StreakBadge } from './components/StreakBadge';
+export { CheckInScreen } from './screens/CheckInScreen';
+export { compareWithBaseline } from './utils/baseline';
+export { CHECK_IN_ITEMS, getAnswerTone } from './utils/checkInItems';
+export { findCheckIn } from './utils/findCheckIn';
