@@ -31,6 +31,8 @@ await runEntryPoint(async () => {
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info('draining requests');
   cancelCleanup();
+  // close() ends idle connections only. The limit ends a busy keep-alive one after its next response.
+  server.maxRequestsPerSocket = 1;
   await once(server.close(), 'close');
   await pool.end();
 });

@@ -33,8 +33,9 @@ const STYLES = `
   .hint { color: #8A919E; font-size: 13px; text-align: center; }
 `;
 
-const LOGO = `<svg width="36" height="36" viewBox="0 0 36 36" aria-hidden="true">
-  <path d="M18 3a15 15 0 1 1-15 15" fill="none" stroke="#62B6FF" stroke-width="6" stroke-linecap="round"/>
+const LOGO = `<svg width="40" height="40" viewBox="0 0 100 100" fill="none" stroke-linecap="round" stroke-linejoin="round" aria-hidden="true">
+  <path d="M50 8a42 42 0 1 0 39.5 27.6" stroke="#62B6FF" stroke-width="11"/>
+  <path d="M29 52h9l7 13 12-31 7 18h7" stroke="#F5F5F7" stroke-width="7"/>
 </svg>`;
 
 function renderCode(label, code) {

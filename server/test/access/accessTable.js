@@ -31,7 +31,7 @@ const INACTIVE_CALLERS = {
   deactivatedCoach: createTeamMemberFactory('coach', 'deactivated'),
 };
 
-const CALLERS = {
+export const CALLERS = {
   anonymous: (server) => ({ api: server.createClient() }),
   ...ACTIVE_CALLERS,
   ...INACTIVE_CALLERS,

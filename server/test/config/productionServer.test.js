@@ -1,20 +1,20 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawn, spawnSync } from 'node:child_process';
-import { once } from 'node:events';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { after, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 
 import supertest from 'supertest';
 
 import { generateEmail, parseMagicLink } from '../support/accountFactories.js';
+import {
+  buildEnvironment,
+  PRODUCTION_ENTRY_POINT,
+  startServerProcess,
+} from '../support/serverProcess.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 import { createTestDatabase } from '../support/testDatabase.js';
-
-const ENTRY_POINT = fileURLToPath(new URL('../../src/main.js', import.meta.url));
 
 const database = await createTestDatabase();
 const smtp = await startSmtpServer();
@@ -25,16 +25,11 @@ after(async () => {
   await database.drop();
 });
 
-// Every setting has a value, so that none comes from a developer's .env file.
-const ENVIRONMENT_WITHOUT_TLS = {
+const ENVIRONMENT_WITHOUT_TLS = buildEnvironment({
   DATABASE_URL: database.databaseUrl,
-  PORT: '0',
-  PUBLIC_URL: 'https://fettle.test',
   SMTP_URL: smtp.url,
-  MAIL_FROM: 'hello@fettle.test',
-  TLS_CERT_FILE: '',
   TRUST_PROXY_HOPS: '0',
-};
+});
 
 function createCertificate() {
   const certFile = path.join(certificateDirectory, 'cert.pem');
@@ -44,27 +39,15 @@ function createCertificate() {
   return { TLS_CERT_FILE: certFile, TLS_KEY_FILE: keyFile };
 }
 
-/** Runs src/main.js until the test ends. `stopServer` sends SIGTERM and returns the exit code. */
+/** Runs src/main.js until the test ends. */
 async function startProductionServer(context, settings) {
-  const child = spawn(process.execPath, [ENTRY_POINT], {
-    env: { ...ENVIRONMENT_WITHOUT_TLS, ...settings },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'exit');
-  async function stopServer() {
-    child.kill('SIGTERM');
-    const [exitCode] = await exit;
-    return exitCode;
-  }
-  context.after(stopServer);
-
-  const logLines = createInterface({ input: child.stdout })[Symbol.asyncIterator]();
-  const { value: listeningLine } = await logLines.next();
-  return { port: JSON.parse(listeningLine).port, stopServer };
+  const serverProcess = await startServerProcess({ ...ENVIRONMENT_WITHOUT_TLS, ...settings });
+  context.after(() => serverProcess.stop());
+  return serverProcess;
 }
 
 test('the server refuses to start without TLS or a declared proxy', () => {
-  const { status, stderr } = spawnSync(process.execPath, [ENTRY_POINT], {
+  const { status, stderr } = spawnSync(process.execPath, [PRODUCTION_ENTRY_POINT], {
     env: ENVIRONMENT_WITHOUT_TLS,
     encoding: 'utf8',
   });
@@ -102,11 +85,4 @@ test('behind a proxy, the server e-mails magic links on PUBLIC_URL', async (cont
     .expect(204);
 
   assert.equal(parseMagicLink(smtp.messages.at(-1)).origin, 'https://fettle.test');
-});
-
-test('the server exits cleanly on SIGTERM', async (context) => {
-  const { port, stopServer } = await startProductionServer(context, { TRUST_PROXY_HOPS: '1' });
-  await supertest(`http://localhost:${port}`).get('/health').expect(200);
-
-  assert.equal(await stopServer(), 0);
 });

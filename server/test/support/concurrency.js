@@ -5,7 +5,7 @@ import { runInTransaction } from '../../src/db/transaction.js';
 const POLL_INTERVAL_MS = 10;
 const TIMEOUT_MS = 10_000;
 
-async function waitForBlockedQueries(client, expectedCount) {
+export async function waitForBlockedQueries(client, expectedCount) {
   const signal = AbortSignal.timeout(TIMEOUT_MS);
   let blockedCount = 0;
   while (blockedCount < expectedCount) {

@@ -1,19 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 
-import YAML from 'yaml';
+import { dereference } from '@apidevtools/json-schema-ref-parser';
 
-function readYaml(relativePath) {
-  return YAML.parse(readFileSync(new URL(`../../${relativePath}`, import.meta.url), 'utf8'));
-}
+const { paths } = await dereference(fileURLToPath(new URL('../../openapi.yaml', import.meta.url)));
 
-/** Returns every operation of openapi.yaml, with its `method` and `path`. */
-export function listOpenApiOperations() {
-  return Object.entries(readYaml('openapi.yaml').paths).flatMap(([path, { $ref }]) => {
-    const [file, key] = $ref.split('#/paths/');
-    return Object.entries(readYaml(file).paths[key]).map(([method, operation]) => ({
-      ...operation,
-      method,
-      path,
-    }));
-  });
-}
+/** Every operation of openapi.yaml, with its `method` and `path`. */
+export const OPENAPI_OPERATIONS = Object.entries(paths).flatMap(([path, operationsByMethod]) =>
+  Object.entries(operationsByMethod).map(([method, operation]) => ({ ...operation, method, path })),
+);

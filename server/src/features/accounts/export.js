@@ -31,7 +31,7 @@ const SECTION_QUERIES = {
     SELECT batch_id, sent_at,
       CASE WHEN nudges.athlete_id = $1 THEN 'received' ELSE 'sent' END AS direction
     FROM nudges JOIN task_assignments ON task_assignments.id = nudges.assignment_id
-    WHERE nudges.athlete_id = $1 OR nudges.coach_id = $1 ORDER BY sent_at`,
+    WHERE NOT is_pending AND (nudges.athlete_id = $1 OR nudges.coach_id = $1) ORDER BY sent_at`,
   sessions: 'SELECT created_at, last_used_at FROM sessions WHERE user_id = $1 ORDER BY created_at',
   magicLinks: `
     SELECT expires_at FROM magic_links JOIN users USING (email)

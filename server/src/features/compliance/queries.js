@@ -25,7 +25,7 @@ export async function getTeamCompliance(db, teamId, now) {
      LEFT JOIN recent ON recent.athlete_id = users.id
      WHERE users.id IN (${TEAM_ATHLETE_IDS})
      GROUP BY ROLLUP ((users.id, users.display_name))
-     ORDER BY users.id IS NOT NULL, completion_rate NULLS LAST, lower(users.display_name), users.id`,
+     ORDER BY users.id IS NOT NULL, completion_rate NULLS LAST, fold_text(users.display_name), users.id`,
     [now, teamId],
   );
   return {
@@ -73,7 +73,7 @@ export function listExportRows(db, teamId, now) {
      FROM ${ASSIGNMENT_STATES} assignments
      JOIN users ON users.id = assignments.athlete_id
      WHERE team_id = $2 AND withdrawn_at IS NULL AND athlete_id IN (${TEAM_ATHLETE_IDS})
-     ORDER BY assignments.created_at DESC, batch_id, lower(users.display_name), users.id`,
+     ORDER BY assignments.created_at DESC, batch_id, fold_text(users.display_name), users.id`,
     [now, teamId],
   );
 }

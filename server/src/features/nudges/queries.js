@@ -32,7 +32,7 @@ export function listRecipients(db, { batchId, athleteId, now }) {
      FROM ${ASSIGNMENT_STATES} assignments
      JOIN users ON users.id = assignments.athlete_id
      WHERE batch_id = $2 AND is_in_team AND ($3::uuid IS NULL OR athlete_id = $3)
-     ORDER BY lower(users.display_name), users.id`,
+     ORDER BY fold_text(users.display_name), users.id`,
     [now, batchId, athleteId],
   );
 }

@@ -91,7 +91,7 @@ export function listBatchAssignments(db, { batchId, clubId, localDate, now }) {
      FROM ${ASSIGNMENT_STATES} assignments
      JOIN users ON users.id = assignments.athlete_id
      WHERE batch_id = $2 AND is_in_team
-     ORDER BY lower(users.display_name), users.id`,
+     ORDER BY fold_text(users.display_name), users.id`,
     [now, batchId, clubId, localDate],
   );
 }
