@@ -45,13 +45,17 @@ export function usePolledProfileQuery() {
   });
 }
 
+export function useProfileQuery() {
+  return useQuery({ ...useProfileOptions(), refetchOnMount: false });
+}
+
 /**
  * The signed-in user. Screens mount only once it is loaded.
  *
  * @returns {Profile}
  */
 export function useProfile() {
-  return useQuery({ ...useProfileOptions(), refetchOnMount: false }).data;
+  return useProfileQuery().data;
 }
 
 /** Returns a function that refetches the profile, for writes that change the caller's membership. */

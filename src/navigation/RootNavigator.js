@@ -1,11 +1,17 @@
 import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { usePolledProfileQuery } from '@/api/profile';
 import { useSession } from '@/api/session/SessionContext';
-import { ChooseNameScreen } from '@/features/auth';
-import { QueryFallback, ScrollScreen, SkeletonRows } from '@/shared/components';
+import {
+  ChooseNameScreen,
+  MagicLinkScreen,
+  PasswordOfferScreen,
+  StartupScreen,
+} from '@/features/auth';
+import { Column } from '@/shared/components';
+import { useIncomingLink } from '@/shared/hooks/useIncomingLink';
 import { I18nProvider } from '@/shared/i18n';
 
 import { AthleteNavigator } from './AthleteNavigator';
@@ -14,22 +20,33 @@ import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import { StaffNavigator } from './StaffNavigator';
 
+/** True after a magic sign-in to an account that had a password, until a new one is set. */
+function shouldOfferPassword(magicSignIn, profile) {
+  const hadPassword = magicSignIn?.wasPasswordRevoked || profile.hasPassword;
+  return Boolean(magicSignIn) && hadPassword && !profile.isCurrentPasswordRequired;
+}
+
 function CurrentNavigator({ profileQuery }) {
-  const { userId } = useSession();
+  const { userId, magicSignIn } = useSession();
+  const [isPasswordOfferDone, setIsPasswordOfferDone] = useState(false);
   const profile = profileQuery.data;
 
   if (!userId) {
     return <SignedOutNavigator />;
   }
   if (!profile) {
-    return (
-      <ScrollScreen>
-        <QueryFallback query={profileQuery} skeleton={<SkeletonRows count={3} />} />
-      </ScrollScreen>
-    );
+    return <StartupScreen profileQuery={profileQuery} />;
   }
   if (!profile.displayName) {
     return <ChooseNameScreen />;
+  }
+  if (!isPasswordOfferDone && shouldOfferPassword(magicSignIn, profile)) {
+    return (
+      <PasswordOfferScreen
+        wasPasswordRevoked={magicSignIn.wasPasswordRevoked}
+        onDone={() => setIsPasswordOfferDone(true)}
+      />
+    );
   }
   if (profile.membership?.state !== 'active') {
     return <OnboardingNavigator />;
@@ -40,6 +57,7 @@ function CurrentNavigator({ profileQuery }) {
 /** The session and the profile decide which screens exist; no screen navigates between roles. */
 export function RootNavigator() {
   const profileQuery = usePolledProfileQuery();
+  const { magicToken, clearMagicToken } = useIncomingLink();
 
   useEffect(() => {
     SplashScreen.hide();
@@ -48,7 +66,12 @@ export function RootNavigator() {
   return (
     <I18nProvider language={profileQuery.data?.locale}>
       <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-        <CurrentNavigator profileQuery={profileQuery} />
+        <Column fill aria-hidden={Boolean(magicToken)}>
+          <CurrentNavigator profileQuery={profileQuery} />
+        </Column>
+        {magicToken && (
+          <MagicLinkScreen key={magicToken} token={magicToken} onClose={clearMagicToken} />
+        )}
       </NavigationContainer>
     </I18nProvider>
   );

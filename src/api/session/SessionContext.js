@@ -4,10 +4,10 @@ export const SessionContext = createContext(null);
 
 /**
  * Returns the services of openSessionServices.js, with:
- * - `startSession({ token, user })`, which takes the API's Session;
- * - `endSession({ eraseUserData })`, which clears the token and the cache. With `eraseUserData` it
- *   also removes the user's unsent operations and preferences;
- * - `hasSessionExpired`, true after a 401 ended the previous session.
+ * - `startSession(session, { magicSignIn })`, where `session` is the API's Session;
+ * - `endSession()`, which removes the token and the cache;
+ * - `hasSessionExpired`, true after a 401 ended the previous session;
+ * - `magicSignIn`, `{ wasPasswordRevoked }` when a magic link started the session in this app run.
  */
 export function useSession() {
   return useContext(SessionContext);

@@ -65,10 +65,8 @@ export async function openSessionServices({
         stopSending();
       };
     },
-    async clearCache() {
-      queryClient.clear();
-      await persistOptions.persister.removeClient();
-    },
+    removeStoredCache: () => persistOptions.persister.removeClient(),
+    /** Removes the unsent operations and the preferences, which outlast a sign-out. */
     async eraseUserData() {
       await Promise.all([operationStore.remove(), preferenceStore.remove()]);
     },

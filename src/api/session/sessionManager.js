@@ -13,42 +13,47 @@ export function createSessionManager({ apiUrl, onChange }) {
   function stopCurrentServices() {
     stopServices?.();
     stopServices = null;
+    currentServices = null;
   }
 
-  function switchServices(services, { hasSessionExpired = false } = {}) {
+  /** `details` say how the session came about; see SessionContext.js. */
+  function switchServices(services, details) {
     stopCurrentServices();
     currentServices = services;
     stopServices = services.startServices?.();
     switchCount += 1;
-    onChange({ ...services, sessionKey: switchCount, hasSessionExpired, startSession, endSession });
+    onChange({
+      ...services,
+      ...details,
+      sessionKey: switchCount,
+      startSession,
+      endSession: () => endSession(services),
+    });
   }
 
-  async function openSession(session) {
+  async function openSession(session, details) {
     const services = await openSessionServices({
       apiUrl,
       session,
-      // A late 401 for an earlier session must not end the current one.
-      onUnauthenticated: () =>
-        services === currentServices && endSession({ hasSessionExpired: true }),
+      onUnauthenticated: () => endSession(services, { hasSessionExpired: true }),
     });
-    switchServices(services);
+    switchServices(services, details);
   }
 
-  async function startSession({ token, user }) {
-    await openSession(await sessionStore.update(() => ({ token, userId: user.id })));
+  async function startSession({ token, user }, details) {
+    // A magic link can replace the session of a signed-in user.
+    const replacedServices = currentServices;
+    stopCurrentServices();
+    await replacedServices?.removeStoredCache?.();
+    await openSession(await sessionStore.update(() => ({ token, userId: user.id })), details);
   }
 
-  async function endSession({ eraseUserData, hasSessionExpired } = {}) {
-    const endedServices = currentServices;
-    if (!endedServices.userId) {
-      return;
+  async function endSession(services, details) {
+    // A late 401 for an earlier session must not end the current one.
+    if (services === currentServices) {
+      switchServices(openSignedOutServices({ apiUrl }), details);
+      await Promise.all([sessionStore.remove(), services.removeStoredCache()]);
     }
-    switchServices(openSignedOutServices({ apiUrl }), { hasSessionExpired });
-    await Promise.all([
-      sessionStore.remove(),
-      endedServices.clearCache(),
-      eraseUserData && endedServices.eraseUserData(),
-    ]);
   }
 
   async function restoreSession() {

@@ -1,6 +1,12 @@
-export function SignInScreen() {
-  return null;
-}
-export function ChooseNameScreen() {
-  return null;
-}
+export { NameField } from './components/NameField';
+export { PasswordSheet } from './components/PasswordSheet';
+export { SignOutSheet } from './components/SignOutSheet';
+export { CheckInboxScreen } from './screens/CheckInboxScreen';
+export { ChooseNameScreen } from './screens/ChooseNameScreen';
+export { IntroScreen } from './screens/IntroScreen';
+export { MagicLinkScreen } from './screens/MagicLinkScreen';
+export { PasswordOfferScreen } from './screens/PasswordOfferScreen';
+export { RequestLinkScreen } from './screens/RequestLinkScreen';
+export { SignInScreen } from './screens/SignInScreen';
+export { SignUpScreen } from './screens/SignUpScreen';
+export { StartupScreen } from './screens/StartupScreen';
