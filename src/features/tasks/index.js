@@ -1,15 +1,5 @@
-export function TaskListScreen() {
-  return null;
-}
-export function TaskDetailScreen() {
-  return null;
-}
-export function TodayTasks() {
-  return null;
-}
-export function NudgeBanners() {
-  return null;
-}
-export function TaskRow() {
-  return null;
-}
+export { NudgeBanners } from './components/NudgeBanners';
+export { TaskRow } from './components/TaskRow';
+export { TodayTasks } from './components/TodayTasks';
+export { TaskDetailScreen } from './screens/TaskDetailScreen';
+export { TaskListScreen } from './screens/TaskListScreen';
