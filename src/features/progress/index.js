@@ -1,3 +1,5 @@
-export function ProgressScreen() {
-  return null;
-}
+export { WellnessTrends } from './components/WellnessTrends';
+export { TrendsSkeleton } from './components/TrendsSkeleton';
+export { ProgressScreen } from './screens/ProgressScreen';
+export { describeFlaggedItem } from './utils/flaggedItem';
+export { DEFAULT_DAY_COUNT } from './utils/periods';

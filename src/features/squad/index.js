@@ -1,6 +1,2 @@
-export function SquadScreen() {
-  return null;
-}
-export function AthleteDetailScreen() {
-  return null;
-}
+export { AthleteDetailScreen } from './screens/AthleteDetailScreen';
+export { SquadScreen } from './screens/SquadScreen';

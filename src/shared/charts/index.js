@@ -1,2 +1,3 @@
 export { LineChart } from './LineChart';
 export { Sparkline } from './Sparkline';
+export { shiftDate } from './geometry';

@@ -1,0 +1,39 @@
+import { getAnswerTone } from '@/features/checkIns';
+import { AppText, Card, Sheet, StatRow } from '@/shared/components';
+import { useTranslation } from '@/shared/i18n';
+
+import { summarizeValues } from '../utils/statistics';
+import { PeriodChart } from './PeriodChart';
+import { PeriodPicker } from './PeriodPicker';
+
+const RATINGS = [1, 2, 3, 4, 5];
+
+export function ItemSheet({ item, period, onDayCountChange, onClose }) {
+  const { t, formatNumber } = useTranslation();
+  const title = t(`checkIns.items.${item}.title`);
+  const statistics = summarizeValues(period.checkIns.map((checkIn) => checkIn[item]));
+  const isLowerBetter = getAnswerTone(item, RATINGS[0]) === 'green';
+  const stats = ['latest', 'mean'].map((key) => ({
+    label: t(`progress.statistics.${key}`),
+    value: statistics ? formatNumber(statistics[key]) : '–',
+  }));
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <PeriodPicker dayCount={period.dayCount} onChange={onDayCountChange} />
+      <Card>
+        <StatRow stats={stats} />
+        <PeriodChart
+          title={title}
+          period={period}
+          field={item}
+          getTone={(checkIn) => getAnswerTone(item, checkIn[item])}
+          ticks={RATINGS}
+        />
+      </Card>
+      <AppText variant="secondary" align="center">
+        {t(isLowerBetter ? 'progress.lowerIsBetter' : 'progress.higherIsBetter')}
+      </AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { CHECK_IN_ITEMS } from '@/features/checkIns';
+import { Row } from '@/shared/components';
+
+import { selectPeriod } from '../utils/periods';
+import { ItemSheet } from './ItemSheet';
+import { ItemTile } from './ItemTile';
+import { PeriodPicker } from './PeriodPicker';
+import { ScoreCard } from './ScoreCard';
+import { StreakCard } from './StreakCard';
+
+/** The score, streak and six items of `trends` over the last `dayCount` days. */
+export function WellnessTrends({ trends, dayCount, onDayCountChange }) {
+  const [openItem, setOpenItem] = useState(null);
+  const period = selectPeriod(trends, dayCount);
+
+  return (
+    <>
+      <PeriodPicker dayCount={dayCount} onChange={onDayCountChange} />
+      <ScoreCard period={period} baseline={trends.baseline} />
+      <StreakCard streak={trends.streak} period={period} />
+      <Row wrap gap="md">
+        {CHECK_IN_ITEMS.map((item) => (
+          <ItemTile
+            key={item}
+            item={item}
+            checkIns={period.checkIns}
+            onPress={() => setOpenItem(item)}
+          />
+        ))}
+      </Row>
+      {openItem && (
+        <ItemSheet
+          item={openItem}
+          period={period}
+          onDayCountChange={onDayCountChange}
+          onClose={() => setOpenItem(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useState } from 'react';
+
+import { useProfile } from '@/api/profile';
+import { useRefreshAthleteData, useTrendsQuery } from '@/api/trends';
+import { MetricCharts } from '@/features/metrics';
+import { SyncNotice } from '@/features/sync';
+import { ListScreen, Notice, PageTitle, QueryFallback, SectionHeader } from '@/shared/components';
+import { useNow } from '@/shared/hooks/useNow';
+import { useTranslation } from '@/shared/i18n';
+import { getDeviceTimeZone, toLocalDate } from '@/shared/utils/time';
+
+import { CheckInHistoryRow } from '../components/CheckInHistoryRow';
+import { TrendsSkeleton } from '../components/TrendsSkeleton';
+import { WellnessTrends } from '../components/WellnessTrends';
+import { DEFAULT_DAY_COUNT, selectPeriod } from '../utils/periods';
+
+export function ProgressScreen({ navigation }) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const query = useTrendsQuery(profile.id, getDeviceTimeZone());
+  const refreshAthleteData = useRefreshAthleteData();
+  const currentDate = toLocalDate(useNow());
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+
+  const trends = query.data;
+  const history = trends ? [...selectPeriod(trends, dayCount).checkIns].reverse() : [];
+
+  const header = (
+    <>
+      <PageTitle overline={t('progress.overline')} title={t('common.tabs.Progress')} />
+      <SyncNotice query={query} />
+      {trends?.checkIns.length === 0 && (
+        <Notice
+          tone="accent"
+          icon={ChartLine}
+          title={t('progress.empty.title')}
+          message={t('progress.empty.message')}
+          onPress={() => navigation.navigate('CheckIn')}
+        />
+      )}
+      {trends ? (
+        <>
+          <WellnessTrends trends={trends} dayCount={dayCount} onDayCountChange={setDayCount} />
+          <MetricCharts athleteId={profile.id} dayCount={dayCount} />
+        </>
+      ) : (
+        <QueryFallback query={query} skeleton={<TrendsSkeleton />} />
+      )}
+      {history.length > 0 && <SectionHeader title={t('progress.history')} />}
+    </>
+  );
+
+  return (
+    <ListScreen
+      isGrouped
+      header={header}
+      onRefresh={refreshAthleteData}
+      data={history}
+      keyExtractor={({ localDate }) => localDate}
+      renderItem={({ item, index }) => (
+        <CheckInHistoryRow
+          checkIn={item}
+          currentDate={currentDate}
+          isFirst={index === 0}
+          isLast={index === history.length - 1}
+        />
+      )}
+    />
+  );
+}

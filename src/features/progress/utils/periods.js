@@ -1,0 +1,15 @@
+import { shiftDate } from '@/shared/charts';
+
+export const DAY_COUNTS = [7, 30, 90];
+export const DEFAULT_DAY_COUNT = 30;
+
+/** The last `dayCount` dates of `trends`, as `{ dayCount, startDate, endDate, checkIns }`. */
+export function selectPeriod(trends, dayCount) {
+  const startDate = shiftDate(trends.localDate, 1 - dayCount);
+  return {
+    dayCount,
+    startDate,
+    endDate: trends.localDate,
+    checkIns: trends.checkIns.filter(({ localDate }) => localDate >= startDate),
+  };
+}

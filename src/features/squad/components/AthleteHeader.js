@@ -1,0 +1,35 @@
+import { BaselineBadge } from '@/features/checkIns';
+import { AppText, Column, Row, ScoreRing, StatusBadge } from '@/shared/components';
+
+import { useClubDate } from '../hooks/useClubDate';
+import { LastCheckIn } from './LastCheckIn';
+
+/** Today's status from the trends `query`. `displayName` names the athlete while that loads. */
+export function AthleteHeader({ query, displayName }) {
+  const { clubDate, isOutdated } = useClubDate(query);
+  const trends = query.data;
+  const latestCheckIn = trends?.checkIns.at(-1);
+  const checkIn = latestCheckIn?.localDate === clubDate ? latestCheckIn : undefined;
+
+  return (
+    <Row gap="md">
+      <ScoreRing size="medium" score={checkIn?.score} status={checkIn?.status} />
+      <Column fill gap="xs">
+        <AppText variant="heading" role="heading">
+          {trends?.displayName ?? displayName}
+        </AppText>
+        {trends && (
+          <Row wrap>
+            {!isOutdated && <StatusBadge status={checkIn?.status} />}
+            {checkIn?.isBelowBaseline && (
+              <BaselineBadge score={checkIn.score} baseline={checkIn.baseline} />
+            )}
+            {!checkIn && latestCheckIn && (
+              <LastCheckIn localDate={latestCheckIn.localDate} clubDate={clubDate} />
+            )}
+          </Row>
+        )}
+      </Column>
+    </Row>
+  );
+}
