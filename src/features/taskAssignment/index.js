@@ -1,6 +1,2 @@
-export function AssignTaskScreen() {
-  return null;
-}
-export function EditTaskScreen() {
-  return null;
-}
+export { AssignTaskScreen } from './screens/AssignTaskScreen';
+export { EditTaskScreen } from './screens/EditTaskScreen';

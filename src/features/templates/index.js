@@ -1,6 +1,5 @@
-export function LibraryScreen() {
-  return null;
-}
-export function TemplateEditorScreen() {
-  return null;
-}
+export { ExerciseRow } from './components/ExerciseRow';
+export { useStarterTemplates } from './hooks/useStarterTemplates';
+export { LibraryScreen } from './screens/LibraryScreen';
+export { TemplateEditorScreen } from './screens/TemplateEditorScreen';
+export { searchTemplates } from './utils/templateLists';

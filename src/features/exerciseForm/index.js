@@ -1,0 +1,3 @@
+export { ExerciseDetailFields, ExerciseTitleField } from './components/ExerciseFields';
+export { SubmitFooter } from './components/SubmitFooter';
+export { toExercise, toExerciseValues } from './utils/exerciseValues';
