@@ -1,1 +1,59 @@
-export const healthSource = {};
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+
+import { DAY_MS, HOUR_MS, toLocalDate } from '@/shared/utils/time';
+
+import { getPreviewSetting } from '../previewSettings';
+
+/** A value is `usualValue` ± `spread`, measured at each of `hours`. */
+const SAMPLE_PATTERNS = {
+  sleep_minutes: { usualValue: 455, spread: 50, hours: [6.5] },
+  resting_hr: { usualValue: 53, spread: 3, hours: [6.75] },
+  heart_rate: { usualValue: 74, spread: 14, hours: [7, 10, 13, 16, 19, 22] },
+  active_energy_kcal: { usualValue: 620, spread: 280, hours: [0] },
+  vo2max: { usualValue: 49, spread: 1, hours: [19] },
+};
+
+const GRANTED_TYPES_BY_SETTING = {
+  granted: Object.keys(SAMPLE_PATTERNS),
+  partial: ['sleep_minutes', 'resting_hr'],
+};
+
+const setting = getPreviewSetting('health', 'granted');
+
+/** The value depends only on `time`, so that a second sync changes nothing. */
+function buildReading(type, time) {
+  const { usualValue, spread } = SAMPLE_PATTERNS[type];
+  const dayNumber = time.getTime() / DAY_MS;
+  const variation = (Math.sin(dayNumber * 0.9) + Math.sin(dayNumber * 14.7)) / 2;
+  return {
+    externalId: `preview:${type}:${time.toISOString()}`,
+    type,
+    value: Math.round(usualValue + spread * variation),
+    measuredAt: time.toISOString(),
+    localDate: toLocalDate(time),
+  };
+}
+
+/** The `health` setting is granted, partial, denied, notInstalled or unsupported. */
+export const healthSource = {
+  isSupported: setting !== 'unsupported',
+  installUrl: 'about:blank',
+  getAccess: async () => ({
+    isInstalled: setting !== 'notInstalled',
+    grantedTypes: GRANTED_TYPES_BY_SETTING[setting] ?? [],
+  }),
+  async requestAccess() {
+    console.info('Stand-in: the phone would ask for the Health Connect permissions.');
+  },
+  openSettings() {
+    console.info('Stand-in: the phone would open the Health Connect settings.');
+  },
+  async readMetrics(type, startTime) {
+    const now = new Date();
+    const { hours } = SAMPLE_PATTERNS[type];
+    return eachDayOfInterval({ start: startTime, end: now })
+      .flatMap((day) => hours.map((hour) => new Date(day.getTime() + hour * HOUR_MS)))
+      .filter((time) => time <= now)
+      .map((time) => buildReading(type, time));
+  },
+};
