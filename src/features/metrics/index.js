@@ -1,22 +1,8 @@
-export function MetricsScreen() {
-  return null;
-}
-export function MetricHistoryScreen() {
-  return null;
-}
-export function AddMetricScreen() {
-  return null;
-}
-export function LatestMetricTiles() {
-  return null;
-}
-export function MetricCharts() {
-  return null;
-}
-export function HealthSyncSetting() {
-  return null;
-}
-export function useHealthSync() {}
-export function HealthSyncProvider({ children }) {
-  return children;
-}
+export { HealthSyncProvider } from './components/HealthSyncProvider';
+export { HealthSyncSetting } from './components/HealthSyncSetting';
+export { LatestMetricTiles } from './components/LatestMetricTiles';
+export { MetricCharts } from './components/MetricCharts';
+export { useHealthSync } from './hooks/useHealthSync';
+export { AddMetricScreen } from './screens/AddMetricScreen';
+export { MetricHistoryScreen } from './screens/MetricHistoryScreen';
+export { MetricsScreen } from './screens/MetricsScreen';
