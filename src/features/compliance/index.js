@@ -1,6 +1,2 @@
-export function ComplianceScreen() {
-  return null;
-}
-export function TaskBatchScreen() {
-  return null;
-}
+export { ComplianceScreen } from './screens/ComplianceScreen';
+export { TaskBatchScreen } from './screens/TaskBatchScreen';

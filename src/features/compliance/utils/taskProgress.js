@@ -1,0 +1,65 @@
+/**
+ * The server derives "overdue" when it answers. These rules carry that on from the phone's clock, so
+ * that cached data follows a deadline between polls and offline.
+ */
+
+/** A withdrawn task is never overdue. */
+export function isPastDeadline({ deadline, withdrawnAt }, now) {
+  return withdrawnAt === null && deadline !== null && now > new Date(deadline);
+}
+
+/** Returns the TaskCounts of `batch` at `now`. */
+export function getCurrentCounts(batch, now) {
+  const { open, overdue } = batch.counts;
+  if (batch.withdrawnAt) {
+    return { ...batch.counts, open: open + overdue, overdue: 0 };
+  }
+  return isPastDeadline(batch, now)
+    ? { ...batch.counts, open: 0, overdue: open + overdue }
+    : batch.counts;
+}
+
+/** The number of athletes who still have to do the task. */
+export function countOutstanding({ counts, withdrawnAt }) {
+  return withdrawnAt ? 0 : counts.open + counts.overdue;
+}
+
+/** Returns the TeamSummary at `now`. The rate stays, because the response lacks its terms. */
+export function getCurrentSummary({ summary, items: batches }, now) {
+  const expiredBatches = batches.filter(
+    (batch) => batch.counts.open > 0 && isPastDeadline(batch, now),
+  );
+  return {
+    ...summary,
+    inProgressCount: Math.max(summary.inProgressCount - expiredBatches.length, 0),
+    overdueCount: expiredBatches.reduce(
+      (sum, { counts }) => sum + counts.open,
+      summary.overdueCount,
+    ),
+  };
+}
+
+const GROUP_ORDER = ['overdue', 'open', 'notDone', 'done', 'excused'];
+
+/** Returns the key, from GROUP_ORDER, of the list in which `assignment` belongs at `now`. */
+export function getAssignmentGroup({ state }, batch, now) {
+  if (state === 'done' || state === 'excused') {
+    return state;
+  }
+  if (batch.withdrawnAt) {
+    return 'notDone';
+  }
+  return state === 'overdue_open' || isPastDeadline(batch, now) ? 'overdue' : 'open';
+}
+
+export function isOutstandingGroup(group) {
+  return group === 'overdue' || group === 'open';
+}
+
+/** Returns the non-empty sections `{ key, data }` of a SectionList. */
+export function groupAssignments(batch, now) {
+  return GROUP_ORDER.map((key) => ({
+    key,
+    data: batch.assignments.filter((item) => getAssignmentGroup(item, batch, now) === key),
+  })).filter(({ data }) => data.length > 0);
+}
