@@ -1,9 +1,3 @@
-export function ReminderScheduler() {
-  return null;
-}
-export function ReminderSetting() {
-  return null;
-}
-export function ReminderOffer() {
-  return null;
-}
+export { ReminderOffer } from './components/ReminderOffer';
+export { ReminderScheduler } from './components/ReminderScheduler';
+export { ReminderSetting } from './components/ReminderSetting';
