@@ -1,3 +1,1 @@
-export function TodayScreen() {
-  return null;
-}
+export { TodayScreen } from './screens/TodayScreen';

@@ -18,7 +18,7 @@ export function BaselineBadge({ score, baseline }) {
   const { direction, points } = compareWithBaseline(score, baseline);
   return (
     <Badge
-      tone={direction === 'below' ? 'amber' : 'neutral'}
+      tone={direction === 'below' ? 'red' : 'neutral'}
       icon={DIRECTION_ICONS[direction]}
       label={t(`checkIns.baseline.${direction}`, { points })}
     />
