@@ -8,7 +8,7 @@ import { queryKeys } from './queryKeys';
 /** @typedef {import('./schema').components['schemas']['CheckIn']} CheckIn */
 
 // Apart from Today's response, so that a sent check-in shows even when Today has never loaded.
-const LATEST_CHECK_IN_KEY = [...queryKeys.today, 'latestCheckIn'];
+const LATEST_CHECK_IN_KEY = ['latestCheckIn'];
 
 /** @param {CheckIn} checkIn */
 export function storeLatestCheckIn(queryClient, checkIn) {
