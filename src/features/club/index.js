@@ -1,18 +1,9 @@
-export function ClubScreen() {
-  return null;
-}
-export function ClubSettingsScreen() {
-  return null;
-}
-export function MembersScreen() {
-  return null;
-}
-export function TeamsScreen() {
-  return null;
-}
-export function TeamDetailScreen() {
-  return null;
-}
-export function TeamMembersScreen() {
-  return null;
-}
+export { ClubNameField } from './components/ClubNameField';
+export { PickerField } from './components/PickerField';
+export { TimeZoneField } from './components/TimeZoneField';
+export { ClubScreen } from './screens/ClubScreen';
+export { ClubSettingsScreen } from './screens/ClubSettingsScreen';
+export { MembersScreen } from './screens/MembersScreen';
+export { TeamDetailScreen } from './screens/TeamDetailScreen';
+export { TeamMembersScreen } from './screens/TeamMembersScreen';
+export { TeamsScreen } from './screens/TeamsScreen';

@@ -1,12 +1,4 @@
-export function JoinOrCreateScreen() {
-  return null;
-}
-export function JoinClubScreen() {
-  return null;
-}
-export function CreateClubScreen() {
-  return null;
-}
-export function MembershipStatusScreen() {
-  return null;
-}
+export { CreateClubScreen } from './screens/CreateClubScreen';
+export { JoinClubScreen } from './screens/JoinClubScreen';
+export { JoinOrCreateScreen } from './screens/JoinOrCreateScreen';
+export { MembershipStatusScreen } from './screens/MembershipStatusScreen';

@@ -1,0 +1,83 @@
+import { useMutation } from '@tanstack/react-query';
+import Shirt from 'lucide-react-native/icons/shirt';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useTeamsQuery } from '@/api/teams';
+import {
+  AppText,
+  Button,
+  ChoiceRow,
+  ErrorNotice,
+  Notice,
+  QueryFallback,
+  Sheet,
+  SkeletonRows,
+} from '@/shared/components';
+import { useTranslation } from '@/shared/i18n';
+import { colors } from '@/shared/theme';
+
+import { toggleId } from '../utils/selection';
+
+function TeamChoices({ teams, teamIds, onChange }) {
+  const { t } = useTranslation();
+  if (teams.length === 0) {
+    return (
+      <Notice
+        icon={Shirt}
+        title={t('club.teams.emptyTitle')}
+        message={t('club.teamChoice.noTeams')}
+      />
+    );
+  }
+  return (
+    <View>
+      <AppText color={colors.foregroundSecondary}>{t('club.teamChoice.message')}</AppText>
+      {teams.map(({ id, name, athleteCount }) => (
+        <ChoiceRow
+          key={id}
+          title={name}
+          subtitle={t('club.teams.athleteCount', { count: athleteCount })}
+          isChecked={teamIds.includes(id)}
+          onPress={() => onChange(toggleId(teamIds, id))}
+        />
+      ))}
+    </View>
+  );
+}
+
+/**
+ * Picks any number of teams, starting from `getInitialTeamIds(clubTeams)`. The sheet stays open and
+ * shows the error when `onConfirm(teamIds)` rejects.
+ */
+export function TeamChoiceSheet({ title, confirmLabel, getInitialTeamIds, onConfirm, onClose }) {
+  const query = useTeamsQuery();
+  const [editedTeamIds, setEditedTeamIds] = useState(null);
+  const confirmation = useMutation({ mutationFn: onConfirm, onSuccess: () => onClose() });
+  const teams = query.data?.items;
+  const teamIds = teams && (editedTeamIds ?? getInitialTeamIds(teams));
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={confirmation.error} />
+          <Button
+            label={confirmLabel}
+            disabled={!teams}
+            isLoading={confirmation.isPending}
+            onPress={() => confirmation.mutate(teamIds)}
+          />
+        </>
+      }
+    >
+      {teams ? (
+        <TeamChoices teams={teams} teamIds={teamIds} onChange={setEditedTeamIds} />
+      ) : (
+        <QueryFallback query={query} skeleton={<SkeletonRows count={2} />} />
+      )}
+    </Sheet>
+  );
+}

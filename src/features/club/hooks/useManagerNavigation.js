@@ -1,0 +1,47 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+
+import { useProfile } from '@/api/profile';
+
+/** Members and Teams are tabs for a manager, and pushed screens for one who also coaches. */
+export function useIsCoaching() {
+  return useProfile().teams.length > 0;
+}
+
+/** Returns `openMembers(group)`, for use on a pushed screen. */
+export function useOpenMembers() {
+  const navigation = useNavigation();
+  const isCoaching = useIsCoaching();
+  return (group) =>
+    isCoaching
+      ? navigation.navigate('Members', { group })
+      : navigation.popTo('Tabs', { screen: 'Members', params: { group } });
+}
+
+function createTabsRoute(tabName) {
+  return { name: 'Tabs', state: { routes: [{ name: tabName }] } };
+}
+
+/**
+ * The navigator drops the Teams route when the manager starts or stops coaching. This puts it back
+ * in its new form below the calling screen, so that Back still leads to the list of teams.
+ */
+export function useTeamsRouteBelow() {
+  const navigation = useNavigation();
+  const { key: routeKey } = useRoute();
+  const isCoaching = useIsCoaching();
+  const wasCoaching = useRef(isCoaching);
+
+  useEffect(() => {
+    if (wasCoaching.current === isCoaching) {
+      return;
+    }
+    wasCoaching.current = isCoaching;
+    const { routes } = navigation.getState();
+    const upperRoutes = routes.slice(routes.findIndex(({ key }) => key === routeKey));
+    const lowerRoutes = isCoaching
+      ? [createTabsRoute('Club'), { name: 'Teams' }]
+      : [createTabsRoute('Teams')];
+    navigation.reset({ routes: [...lowerRoutes, ...upperRoutes] });
+  }, [isCoaching, navigation, routeKey]);
+}

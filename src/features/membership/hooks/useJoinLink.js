@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useProfile } from '@/api/profile';
+import { useToast } from '@/shared/components';
+import { useIncomingLink } from '@/shared/hooks/useIncomingLink';
+import { useTranslation } from '@/shared/i18n';
+
+/** Opens JoinClub with the code of a join link, also of one that arrived before sign-up. */
+export function useJoinLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const { joinCode, clearJoinCode } = useIncomingLink();
+  const hasPendingRequest = useProfile().membership?.state === 'pending';
+
+  useEffect(() => {
+    if (!joinCode) {
+      return;
+    }
+    clearJoinCode();
+    if (hasPendingRequest) {
+      toast.showError(t('membership.status.cancelFirst'));
+    } else {
+      navigation.navigate('JoinClub', { code: joinCode });
+    }
+  }, [joinCode, clearJoinCode, hasPendingRequest, navigation, toast, t]);
+}
