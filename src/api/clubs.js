@@ -32,9 +32,8 @@ export function useOwnMembershipMutation(mutationFn) {
   return useMutation({ mutationFn, onSuccess: useRefreshProfile() });
 }
 
-/** A screen renders once more after its club was closed, when `membership` is already null. */
 function useClubPath() {
-  return `/clubs/${useProfile().membership?.club.id}`;
+  return `/clubs/${useProfile().membership.club.id}`;
 }
 
 /** `data` is the {@link Club} that the caller manages. */
