@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useHttp, useSession } from './session/SessionContext';
 
-/** Resolves with every record about the user. It is a mutation so that the cache never holds them. */
+/** Returns a function that fetches every record about the user, without caching them. */
 export function useFetchAccountExport() {
   const http = useHttp();
-  return useMutation({ mutationFn: () => http.get('/me/export') });
+  return () => http.get('/me/export');
 }
 
 export function useDeleteAccount() {

@@ -13,12 +13,13 @@ export function createSessionManager({ apiUrl, onChange }) {
   function stopCurrentServices() {
     stopServices?.();
     stopServices = null;
-    currentServices = null;
   }
 
   /** `details` say how the session came about; see SessionContext.js. */
   function switchServices(services, details) {
     stopCurrentServices();
+    // Clean-up effects tell a sign-out from a closing app by the profile being gone.
+    currentServices?.queryClient.clear();
     currentServices = services;
     stopServices = services.startServices?.();
     switchCount += 1;
@@ -42,15 +43,15 @@ export function createSessionManager({ apiUrl, onChange }) {
 
   async function startSession({ token, user }, details) {
     // A magic link can replace the session of a signed-in user.
-    const replacedServices = currentServices;
     stopCurrentServices();
-    await replacedServices?.removeStoredCache?.();
+    await currentServices.removeStoredCache?.();
     await openSession(await sessionStore.update(() => ({ token, userId: user.id })), details);
   }
 
   async function endSession(services, details) {
-    // A late 401 for an earlier session must not end the current one.
-    if (services === currentServices) {
+    // A late 401 for a session that was stopped must not end the one that follows it.
+    const isRunning = services === currentServices && stopServices !== null;
+    if (isRunning) {
       switchServices(openSignedOutServices({ apiUrl }), details);
       await Promise.all([sessionStore.remove(), services.removeStoredCache()]);
     }

@@ -1,3 +1,1 @@
-export function ProfileScreen() {
-  return null;
-}
+export { ProfileScreen } from './screens/ProfileScreen';

@@ -25,10 +25,10 @@ export function HeroScreen({ navBar, illustration, title, message, children }) {
             {message}
           </AppText>
         </Column>
-        <Column gap="sm" style={styles.actions}>
-          {children}
-        </Column>
       </ScrollView>
+      <Column gap="sm" style={styles.actions}>
+        {children}
+      </Column>
     </View>
   );
 }
@@ -36,13 +36,14 @@ export function HeroScreen({ navBar, illustration, title, message, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.backgroundScreen },
   wordmark: { justifyContent: 'center', paddingTop: spacing.xl },
-  content: { flexGrow: 1, paddingBottom: spacing.lg },
+  content: { flexGrow: 1 },
   text: { paddingHorizontal: spacing.xl },
   // The minimum keeps the text in place while actions come and go.
   actions: {
-    minHeight: 144,
+    minHeight: 160,
     justifyContent: 'flex-end',
     paddingTop: spacing.xl,
+    paddingBottom: spacing.lg,
     paddingHorizontal: spacing.screen,
   },
 });

@@ -39,7 +39,7 @@ function FloatingCard({ textKey, leading, style }) {
 /** The logo, with a card for each thing that the app tracks around it. */
 export function IntroIllustration() {
   return (
-    <RingBackdrop minHeight={200}>
+    <RingBackdrop>
       <Logo size={116} />
       <FloatingCard
         textKey="score"

@@ -17,7 +17,7 @@ const RINGS = [
  * A glow with concentric rings behind `children`. They are laid out on a square of CANVAS_SIZE
  * points, which is scaled to the free space of the screen.
  */
-export function RingBackdrop({ tone = 'accent', minHeight = 120, children }) {
+export function RingBackdrop({ tone = 'accent', children }) {
   const gradientId = useId();
   const [scale, setScale] = useState(0);
   const { color } = tones[tone];
@@ -27,7 +27,7 @@ export function RingBackdrop({ tone = 'accent', minHeight = 120, children }) {
   }
 
   return (
-    <View aria-hidden onLayout={fitCanvas} style={[styles.frame, { minHeight }]}>
+    <View aria-hidden onLayout={fitCanvas} style={styles.frame}>
       <View style={[styles.canvas, { transform: [{ scale }] }]}>
         <Svg width={CANVAS_SIZE} height={CANVAS_SIZE} style={StyleSheet.absoluteFill}>
           <Defs>
@@ -50,19 +50,20 @@ export function RingBackdrop({ tone = 'accent', minHeight = 120, children }) {
             />
           ))}
         </Svg>
-        {children}
+        <View style={[StyleSheet.absoluteFill, styles.content]}>{children}</View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  canvas: {
-    position: 'absolute',
-    width: CANVAS_SIZE,
-    height: CANVAS_SIZE,
+  frame: {
+    flex: 1,
+    minHeight: 110,
     alignItems: 'center',
     justifyContent: 'center',
+    overflow: 'hidden',
   },
+  canvas: { position: 'absolute', width: CANVAS_SIZE, height: CANVAS_SIZE },
+  content: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -12,7 +12,7 @@ export function SignOutSheet({ onClose }) {
     <ConfirmSheet
       title={t('auth.signOut.title')}
       message={unsentWarning ?? t('auth.signOut.message')}
-      confirmLabel={t(unsentWarning ? 'auth.signOut.confirmUnsent' : 'auth.signOut.action')}
+      confirmLabel={t(unsentWarning ? 'auth.signOut.confirmUnsent' : 'auth.signOut.confirm')}
       onConfirm={signOut}
       onClose={onClose}
     />

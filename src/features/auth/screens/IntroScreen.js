@@ -1,39 +1,47 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import Ticket from 'lucide-react-native/icons/ticket';
 
 import { useSession } from '@/api/session/SessionContext';
-import { Button, Notice } from '@/shared/components';
+import { Button } from '@/shared/components';
 import { useIncomingLink } from '@/shared/hooks/useIncomingLink';
 import { useTranslation } from '@/shared/i18n';
 
 import { HeroScreen } from '../components/HeroScreen';
+import { IconIllustration } from '../components/IconIllustration';
 import { IntroIllustration } from '../components/IntroIllustration';
 
 export function IntroScreen({ navigation }) {
   const { t } = useTranslation();
   const { hasSessionExpired } = useSession();
   const { joinCode } = useIncomingLink();
+  const signInProps = {
+    label: t('auth.signIn.action'),
+    onPress: () => navigation.navigate('SignIn'),
+  };
+  const signUpProps = {
+    label: t('auth.signUp.action'),
+    onPress: () => navigation.navigate('SignUp'),
+  };
 
+  if (hasSessionExpired) {
+    return (
+      <HeroScreen
+        illustration={<IconIllustration icon={LogOut} />}
+        title={t('auth.sessionExpired.title')}
+        message={t('auth.sessionExpired.message')}
+      >
+        <Button {...signInProps} />
+        <Button variant="secondary" {...signUpProps} />
+      </HeroScreen>
+    );
+  }
   return (
     <HeroScreen
       illustration={<IntroIllustration />}
       title={t('auth.intro.title')}
-      message={t('auth.intro.message')}
+      message={t(joinCode ? 'auth.intro.invitation' : 'auth.intro.message')}
     >
-      {hasSessionExpired && (
-        <Notice role="alert" tone="amber" icon={LogOut} title={t('errors.codes.UNAUTHENTICATED')} />
-      )}
-      {joinCode && <Notice tone="accent" icon={Ticket} title={t('auth.intro.invitation')} />}
-      <Button
-        variant={hasSessionExpired ? 'secondary' : 'primary'}
-        label={t('auth.signUp.action')}
-        onPress={() => navigation.navigate('SignUp')}
-      />
-      <Button
-        variant={hasSessionExpired ? 'primary' : 'secondary'}
-        label={t('auth.signIn.action')}
-        onPress={() => navigation.navigate('SignIn')}
-      />
+      <Button {...signUpProps} />
+      <Button variant="secondary" {...signInProps} />
     </HeroScreen>
   );
 }
