@@ -18,6 +18,7 @@ CREATE TABLE check_ins (
   score smallint NOT NULL CHECK (score BETWEEN 0 AND 100),
   status text NOT NULL CHECK (status IN ('green', 'amber', 'red')),
   submitted_at timestamptz NOT NULL,
-  UNIQUE (athlete_id, local_date)
+  -- The included columns let baselines and streaks be read from the index alone.
+  UNIQUE (athlete_id, local_date) INCLUDE (club_id, score)
 );
-CREATE INDEX check_ins_club_history ON check_ins (club_id, athlete_id, local_date) INCLUDE (score);
+CREATE INDEX check_ins_club_id ON check_ins (club_id);

@@ -6,7 +6,8 @@ import { queryRow, queryRows } from '../../db/query.js';
 import { BASELINE_DAY_COUNT, computeBaseline, isBelowBaseline } from './baseline.js';
 import { getFlaggedItem } from './scoring.js';
 
-export const IS_VISIBLE = '($1::uuid IS NULL OR club_id = $1)';
+// Written with OR, a prepared plan expects almost no match and sorts an athlete's whole history.
+export const IS_VISIBLE = 'COALESCE(club_id = $1::uuid, $1 IS NULL)';
 
 /** Both arguments are SQL expressions. */
 function buildBaselineScoresSql(athleteIdSql, localDateSql) {

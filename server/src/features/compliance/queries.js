@@ -40,12 +40,13 @@ export async function getTeamCompliance(db, teamId, now) {
 
 /** Returns TaskBatchSummaries, newest first. `after` is `[createdAt, id]`. */
 export function listTeamBatches(db, { teamId, now, limit, after }) {
+  // IS TRUE makes the roster a hash that is built once, instead of a join for each batch.
   return queryRows(
     db,
     `SELECT id, title, is_whole_team, deadline, created_at, withdrawn_at,
        (
          SELECT ${TASK_COUNTS} FROM ${ASSIGNMENT_STATES} assignments
-         WHERE batch_id = batches.id AND athlete_id = ANY (ARRAY(${TEAM_ATHLETE_IDS}))
+         WHERE batch_id = batches.id AND (athlete_id IN (${TEAM_ATHLETE_IDS})) IS TRUE
        ) AS counts
      FROM task_batches batches
      WHERE team_id = $2 AND ($5::uuid IS NULL OR (created_at, id) < ($4, $5))

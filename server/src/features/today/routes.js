@@ -1,11 +1,6 @@
 import { requireAthlete } from '../../http/access.js';
 import { addDays, getLocalDate } from '../../utils/time.js';
-import { getStreak, listCheckIns } from '../checkIns/queries.js';
-import { listLatestMetrics } from '../metrics/queries.js';
-import { listOpenAssignments } from '../taskAssignments/queries.js';
-
-const RECENT_DAY_COUNT = 7;
-const MAX_TASK_COUNT = 200;
+import { readTodayRecords, RECENT_DAY_COUNT } from './queries.js';
 
 function listRecentDays(checkInsByDate, lastDate) {
   return Array.from({ length: RECENT_DAY_COUNT }, (_item, index) => {
@@ -27,13 +22,11 @@ export function addTodayRoutes(router, { pool, clock }) {
     requireAthlete(caller);
     const now = clock.now();
     const localDate = getLocalDate(now, query.tz);
-    const filter = { visibleClubId: null, athleteId: caller.id, localDate };
-    const [checkIns, streak, tasks, latestMetrics] = await Promise.all([
-      listCheckIns(pool, { ...filter, dayCount: RECENT_DAY_COUNT }),
-      getStreak(pool, filter),
-      listOpenAssignments(pool, { athleteId: caller.id, now, limit: MAX_TASK_COUNT }),
-      listLatestMetrics(pool, filter),
-    ]);
+    const { checkIns, streak, tasks, latestMetrics } = await readTodayRecords(pool, {
+      athleteId: caller.id,
+      localDate,
+      now,
+    });
     const checkInsByDate = new Map(checkIns.map((checkIn) => [checkIn.localDate, checkIn]));
     response.json({
       localDate,
