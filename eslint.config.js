@@ -32,6 +32,21 @@ const boundaryZones = [
   { target: ['src', 'index.js'], from: ['dev', 'test'], message: 'src/ is production code.' },
 ];
 
+/** Node and Chromium have these, so no test would notice that Hermes lacks them. */
+const hermesGaps = [
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { property: 'toSorted' },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not have it.' }));
+
 module.exports = [
   { ignores: ['server', '**/dist', '**/.expo', 'android', 'ios', 'src/api/schema.d.ts'] },
   ...expoConfig,
@@ -67,6 +82,7 @@ module.exports = [
         'navigator',
         'crypto',
       ],
+      'no-restricted-properties': ['error', ...hermesGaps],
       'no-restricted-imports': [
         'error',
         ...['lucide-react-native', 'date-fns'].map((name) => ({
