@@ -103,7 +103,7 @@ test('one sent task', async ({ server, openApp, signIn, t, capture }) => {
   await capture(page, 'sent-task-nudge-skipped');
   await pressButton(page, t('common.done'));
 
-  await scrollToText(page, 'Lena Novak');
+  await scrollToText(page, t('compliance.assignment.late'));
   await capture(page, 'sent-task-done-list');
 });
 
@@ -120,7 +120,7 @@ test('a new team', async ({ server, openApp, language, t, capture }) => {
   await capture(page, 'compliance-empty');
 
   const title = 'Contrast shower, then ten minutes of hip and thoracic mobility before bed';
-  await createBatch(squad, { title });
+  await createBatch(squad, { title, sets: 3, reps: 12 });
   await server.clock.jumpToNextPoll();
   await pressRow(page, title);
   await waitForText(page, t('compliance.averageEffort'));

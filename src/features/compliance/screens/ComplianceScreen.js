@@ -41,6 +41,7 @@ export function ComplianceScreen({ navigation }) {
   const refreshCompliance = useRefreshCompliance(team.id);
   const query = isTaskView ? tasksQuery : ratesQuery;
   const items = query.data?.items ?? [];
+  const summary = getLatestSummary({ tasksQuery, ratesQuery, now });
 
   const taskListProps = {
     pagedQuery: tasksQuery,
@@ -69,7 +70,7 @@ export function ComplianceScreen({ navigation }) {
             <TeamPicker />
           </PageTitle>
           <SyncNotice query={query} />
-          <TeamSummaryCard summary={getLatestSummary({ tasksQuery, ratesQuery, now })} />
+          <TeamSummaryCard summary={summary} isLoading={!summary && !query.error} />
           <SegmentedControl
             options={VIEWS.map((value) => ({ value, label: t(`compliance.views.${value}`) }))}
             value={view}

@@ -22,7 +22,7 @@ import { joinDetails } from '@/shared/utils/text';
 
 import { AssignmentRow } from '../components/AssignmentRow';
 import { AssignmentSheet } from '../components/AssignmentSheet';
-import { ExercisePreview } from '../components/ExercisePreview';
+import { SentExercise } from '../components/SentExercise';
 import { TaskActions } from '../components/TaskActions';
 import { TaskHeading, TaskStats } from '../components/TaskHeader';
 import { TaskMenu } from '../components/TaskMenu';
@@ -76,7 +76,7 @@ export function TaskBatchScreen({ route }) {
             <TaskHeading batch={batch} now={now} />
             <SyncNotice query={query} />
             <TaskStats batch={batch} now={now} />
-            <ExercisePreview batch={batch} now={now} />
+            <SentExercise batch={batch} now={now} />
           </>
         }
         sections={groupAssignments(batch, now)}

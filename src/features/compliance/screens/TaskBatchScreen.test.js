@@ -6,6 +6,7 @@ import { MINUTE_MS } from '@/shared/utils/time';
 
 import { buildBatchAssignment } from '../../../../test/complianceFactories';
 import { openSentTask } from '../../../../test/complianceSupport';
+import { buildSquadEntry } from '../../../../test/factories';
 import { advanceTime, fillField, pressButton, setOnline } from '../../../../test/renderApp';
 
 const YESTERDAY_EVENING = '2027-03-07T19:00:00.000Z';
@@ -36,7 +37,9 @@ describe('the lists', () => {
       comment: 'Left calf still tight',
     });
 
-    expect(getRowOfMaya()).toHaveTextContent(/Yesterday .* · effort 4“Left calf still tight”Late/);
+    expect(getRowOfMaya()).toHaveTextContent(
+      /Yesterday .* · effort 4\/5“Left calf still tight”Late/,
+    );
   });
 
   test('an open athlete is shown with today’s wellness status', async () => {
@@ -186,6 +189,31 @@ describe('extending the deadline', () => {
     await pressButton('Remove deadline');
 
     expect(screen.getByText('First Team · no deadline')).toBeOnTheScreen();
+  });
+});
+
+describe('the forms', () => {
+  test('"Edit task" opens the task’s content', async () => {
+    await openSentTask({ title: 'Easy spin' });
+
+    await chooseMenuItem('Edit task');
+
+    expect(screen.getByDisplayValue('Easy spin')).toBeOnTheScreen();
+  });
+
+  test('"Send again" keeps the content and the chosen athletes', async () => {
+    const { api, batch } = await openSentTask({ isWholeTeam: false, steps: ['Kneel'] });
+    const [{ athleteId }] = batch.assignments;
+    api.records.squad = [buildSquadEntry({ athleteId }), buildSquadEntry()];
+    await advanceTime(LIVE_POLL_INTERVAL_MS);
+
+    await chooseMenuItem('Send again');
+    await pressButton('Send to 1 athlete');
+
+    expect(api.getRequests('createTaskBatch')[0].body).toMatchObject({
+      steps: ['Kneel'],
+      athleteIds: [athleteId],
+    });
   });
 });
 

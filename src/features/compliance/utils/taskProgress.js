@@ -4,7 +4,7 @@
  */
 
 /** A withdrawn task is never overdue. */
-export function isPastDeadline({ deadline, withdrawnAt }, now) {
+function isPastDeadline({ deadline, withdrawnAt }, now) {
   return withdrawnAt === null && deadline !== null && now > new Date(deadline);
 }
 
@@ -56,10 +56,20 @@ export function isOutstandingGroup(group) {
   return group === 'overdue' || group === 'open';
 }
 
-/** Returns the non-empty sections `{ key, data }` of a SectionList. */
+function getAttentionRank({ comment, isLate }) {
+  return (comment ? 2 : 0) + (isLate ? 1 : 0);
+}
+
+/**
+ * Returns the non-empty sections `{ key, data }` of a SectionList. Completions with a comment come
+ * first, then late ones; otherwise the order by name stays.
+ */
 export function groupAssignments(batch, now) {
+  const assignments = [...batch.assignments].sort(
+    (first, second) => getAttentionRank(second) - getAttentionRank(first),
+  );
   return GROUP_ORDER.map((key) => ({
     key,
-    data: batch.assignments.filter((item) => getAssignmentGroup(item, batch, now) === key),
+    data: assignments.filter((item) => getAssignmentGroup(item, batch, now) === key),
   })).filter(({ data }) => data.length > 0);
 }

@@ -55,3 +55,15 @@ test('athletes who need attention are listed first, and empty lists are left out
 
   expect(groupKeys).toEqual(['overdue', 'done', 'excused']);
 });
+
+test('completions with a comment or a late flag lead the Done list', () => {
+  const assignments = [
+    { displayName: 'Ali' },
+    { displayName: 'Ida', isLate: true },
+    { displayName: 'Sam', comment: 'Left calf still tight' },
+  ].map((overrides) => buildBatchAssignment({ state: 'done', ...overrides }));
+
+  const [{ data }] = groupAssignments(buildTaskBatch(TEAM, { assignments }), AFTER_DEADLINE);
+
+  expect(data.map(({ displayName }) => displayName)).toEqual(['Sam', 'Ida', 'Ali']);
+});

@@ -3,25 +3,14 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  AppText,
-  Badge,
-  Button,
-  IconAvatar,
-  ListGroup,
-  ListRow,
-  Notice,
-  Row,
-  Sheet,
-} from '@/shared/components';
+import { ExerciseRow } from '@/features/templates';
+import { AppText, Badge, Button, ListGroup, Notice, Row, Sheet } from '@/shared/components';
 import { useAdapters } from '@/shared/hooks/useAdapters';
 import { useTranslation } from '@/shared/i18n';
 import { colors } from '@/shared/theme';
-import { getExerciseIcon } from '@/shared/utils/exercise';
-import { joinDetails } from '@/shared/utils/text';
 
-function ExerciseSheet({ batch, origin, onClose }) {
-  const { t, formatDose } = useTranslation();
+function ExerciseSheet({ batch, now, onClose }) {
+  const { t, formatDose, formatDayAndTime } = useTranslation();
   const { links } = useAdapters();
   const [hasLinkFailed, setHasLinkFailed] = useState(false);
   const dose = formatDose(batch);
@@ -61,36 +50,37 @@ function ExerciseSheet({ batch, origin, onClose }) {
           <AppText style={styles.stepText}>{step}</AppText>
         </Row>
       ))}
-      <AppText variant="caption">{origin}</AppText>
+      <AppText variant="caption">
+        {t('compliance.exercise.origin', {
+          name: batch.coachName ?? t('common.formerCoach'),
+          time: formatDayAndTime(batch.createdAt, now),
+        })}
+      </AppText>
     </Sheet>
   );
 }
 
-/** A row that opens the content that the athletes received. */
-export function ExercisePreview({ batch, now }) {
-  const { t, formatDose, formatDayAndTime } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const summary = joinDetails(
-    batch.steps.length > 0 && t('compliance.exercise.stepCount', { count: batch.steps.length }),
-    formatDose(batch),
-    batch.videoUrl && t('compliance.exercise.video'),
-  );
-  const origin = t('compliance.exercise.origin', {
-    name: batch.coachName ?? t('common.formerCoach'),
-    time: formatDayAndTime(batch.createdAt, now),
-  });
+function hasContent({ description, videoUrl, steps, sets, reps, durationSec }) {
+  return [description, videoUrl, steps.length, sets, reps, durationSec].some(Boolean);
+}
 
+/** A row that opens the content that the athletes received; nothing for a task with only a title. */
+export function SentExercise({ batch, now }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!hasContent(batch)) {
+    return null;
+  }
   return (
     <>
       <ListGroup>
-        <ListRow
-          leading={<IconAvatar icon={getExerciseIcon(batch)} />}
+        <ExerciseRow
+          exercise={batch}
           title={t('compliance.exercise.view')}
-          subtitle={summary}
           onPress={() => setIsOpen(true)}
         />
       </ListGroup>
-      {isOpen && <ExerciseSheet batch={batch} origin={origin} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ExerciseSheet batch={batch} now={now} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
