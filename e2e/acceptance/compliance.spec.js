@@ -50,6 +50,8 @@ test('acceptance check 7: compliance update', async ({ server, openApp }) => {
 });
 
 test('acceptance check 8: overdue', async ({ server, openApp }) => {
+  // It opens the app on five phones.
+  test.slow();
   const { coach, athletes, batch } = await createTeamWithTask(server);
   const [doneAthlete, ...openAthletes] = athletes;
   await completeTask(server, { batch, athlete: doneAthlete });

@@ -6,19 +6,12 @@ import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 
 import { useNudgeAthletes, useSetExcuse } from '@/api/taskBatches';
-import {
-  ActionRow,
-  AppText,
-  Column,
-  ErrorNotice,
-  Notice,
-  Sheet,
-  useToast,
-} from '@/shared/components';
+import { ActionRow, AppText, Column, ErrorNotice, Notice, Sheet } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 import { colors } from '@/shared/theme';
 import { joinDetails } from '@/shared/utils/text';
 
+import { useSheetFeedback } from '../hooks/useSheetFeedback';
 import { getAssignmentGroup, isOutstandingGroup } from '../utils/taskProgress';
 import { describeAssignment, describeNudgeFailure } from '../utils/taskTexts';
 import { SkipNotice } from './SkipNotice';
@@ -26,9 +19,9 @@ import { SkipNotice } from './SkipNotice';
 /** What the coach can do about one athlete's `assignment` of `batch`. */
 export function AssignmentSheet({ batch, assignment, now, onClose }) {
   const translator = useTranslation();
-  const { t } = translator;
+  const { t, describeError } = translator;
   const navigation = useNavigation();
-  const toast = useToast();
+  const { reportSuccess, reportFailure } = useSheetFeedback(onClose);
   const nudgeMutation = useNudgeAthletes(batch.id);
   const excuseMutation = useSetExcuse(assignment.id);
   const { athleteId, displayName } = assignment;
@@ -37,26 +30,26 @@ export function AssignmentSheet({ batch, assignment, now, onClose }) {
   const canChangeExcuse = isOutstandingGroup(group) || (isExcused && !batch.withdrawnAt);
   const skipReason = nudgeMutation.data?.skipped[0]?.reason;
 
-  function closeWithToast(key) {
-    onClose();
-    toast.showSuccess(t(key, { name: displayName }));
+  function reportNudgeResult({ sentCount, skipped }) {
+    if (skipped.length > 0) {
+      reportFailure(t(`compliance.nudge.reasons.${skipped[0].reason}`));
+    } else {
+      reportSuccess(t('compliance.nudge.sent', { count: sentCount }));
+    }
   }
 
   function nudgeAthlete() {
-    nudgeMutation.mutate(
-      { athleteId },
-      {
-        onSuccess: ({ sentCount }) =>
-          sentCount > 0 && closeWithToast('compliance.nudge.sentToAthlete'),
-      },
-    );
+    nudgeMutation
+      .mutateAsync({ athleteId })
+      .then(reportNudgeResult, (error) => reportFailure(describeNudgeFailure(error, translator)));
   }
 
   function toggleExcuse() {
-    excuseMutation.mutate(!isExcused, {
-      onSuccess: () =>
-        closeWithToast(isExcused ? 'compliance.excuse.reversed' : 'compliance.excuse.granted'),
-    });
+    const successKey = isExcused ? 'compliance.excuse.reversed' : 'compliance.excuse.granted';
+    excuseMutation.mutateAsync(!isExcused).then(
+      () => reportSuccess(t(successKey, { name: displayName })),
+      (error) => reportFailure(describeError(error)),
+    );
   }
 
   function openAthlete() {

@@ -5,29 +5,22 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 
 import { useUpdateTaskBatch } from '@/api/taskBatches';
-import {
-  ActionRow,
-  AppText,
-  Column,
-  ErrorNotice,
-  Notice,
-  Sheet,
-  useToast,
-} from '@/shared/components';
+import { ActionRow, AppText, Column, ErrorNotice, Notice, Sheet } from '@/shared/components';
 import { useAdapters } from '@/shared/hooks/useAdapters';
 import { useTranslation } from '@/shared/i18n';
 import { colors } from '@/shared/theme';
 import { capitalizeText } from '@/shared/utils/text';
 
+import { useSheetFeedback } from '../hooks/useSheetFeedback';
 import { listDeadlineChoices } from '../utils/deadlineChoices';
 import { describeDeadline } from '../utils/taskTexts';
 
 /** Saves a new deadline with one tap. `onSaved` follows a save, and `onClose` a dismissal. */
 export function DeadlineSheet({ title, batch, now, onSaved, onClose }) {
   const translator = useTranslation();
-  const { t, formatDayAndTime } = translator;
+  const { t, describeError, formatDayAndTime } = translator;
   const { DateTimePicker } = useAdapters();
-  const toast = useToast();
+  const { reportSuccess, reportFailure } = useSheetFeedback(onSaved);
   const updateMutation = useUpdateTaskBatch(batch.id);
   const [choices] = useState(() => listDeadlineChoices(batch.deadline, now));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -35,8 +28,7 @@ export function DeadlineSheet({ title, batch, now, onSaved, onClose }) {
   const [isPastTimeChosen, setIsPastTimeChosen] = useState(false);
 
   function confirmSave({ deadline }) {
-    onSaved();
-    toast.showSuccess(
+    reportSuccess(
       deadline
         ? t('compliance.deadline.saved', { time: formatDayAndTime(deadline, now) })
         : t('compliance.deadline.removed'),
@@ -49,10 +41,9 @@ export function DeadlineSheet({ title, batch, now, onSaved, onClose }) {
     setIsPastTimeChosen(isInPast);
     setPressedRowKey(rowKey);
     if (!isInPast) {
-      updateMutation.mutate(
-        { deadline: deadline && deadline.toISOString() },
-        { onSuccess: confirmSave },
-      );
+      updateMutation
+        .mutateAsync({ deadline: deadline && deadline.toISOString() })
+        .then(confirmSave, (error) => reportFailure(describeError(error)));
     }
   }
 

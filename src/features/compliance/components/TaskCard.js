@@ -79,6 +79,7 @@ export const TaskCard = memo(function TaskCard({ batch, now }) {
         <TextButton
           icon={BellRing}
           label={t('compliance.nudge.short', { count: outstandingCount })}
+          accessibilityHint={batch.title}
           isLoading={isSending}
           onPress={sendNudge}
         />

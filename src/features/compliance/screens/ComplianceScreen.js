@@ -26,7 +26,7 @@ const VIEWS = ['tasks', 'athletes'];
 /** Both responses carry the team's summary. The newer one serves both views, so that they agree. */
 function getLatestSummary({ tasksQuery, ratesQuery, now }) {
   return tasksQuery.data && tasksQuery.dataUpdatedAt >= ratesQuery.dataUpdatedAt
-    ? getCurrentSummary(tasksQuery.data, now)
+    ? getCurrentSummary(tasksQuery.data, { fetchedAt: tasksQuery.dataUpdatedAt, now })
     : ratesQuery.data?.summary;
 }
 

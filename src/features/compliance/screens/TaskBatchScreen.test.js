@@ -138,6 +138,19 @@ describe('excusing', () => {
     expect(screen.getByRole('heading', { name: 'Open · 1' })).toBeOnTheScreen();
   });
 
+  test('a failure is shown even after the sheet was dismissed', async () => {
+    const { api } = await openTaskOfMaya();
+    api.handlers.excuseAssignment = () =>
+      new Promise((_resolve, reject) => setTimeout(() => reject(new Error('Network Error')), 1000));
+
+    await pressButton(/Maya Okafor/);
+    await pressButton(/Excuse from this task/);
+    await pressButton('Close');
+    await advanceTime(1000);
+
+    expect(screen.getByText(/can’t reach the server/)).toBeOnTheScreen();
+  });
+
   test('a refused excuse shows the reason', async () => {
     const { api } = await openTaskOfMaya();
     api.refuseRequests('excuseAssignment', 409, 'TASK_ALREADY_DONE');

@@ -24,10 +24,14 @@ export function countOutstanding({ counts, withdrawnAt }) {
   return withdrawnAt ? 0 : counts.open + counts.overdue;
 }
 
-/** Returns the TeamSummary at `now`. The rate stays, because the response lacks its terms. */
-export function getCurrentSummary({ summary, items: batches }, now) {
+/**
+ * Returns the TeamSummary at `now`, for a response of the time `fetchedAt`. The rate stays, because
+ * the response lacks its terms.
+ */
+export function getCurrentSummary({ summary, items: batches }, { fetchedAt, now }) {
   const expiredBatches = batches.filter(
-    (batch) => batch.counts.open > 0 && isPastDeadline(batch, now),
+    (batch) =>
+      batch.counts.open > 0 && isPastDeadline(batch, now) && !isPastDeadline(batch, fetchedAt),
   );
   return {
     ...summary,

@@ -31,20 +31,21 @@ test('nobody is overdue on a withdrawn task', () => {
 test('the summary moves an expired task from in progress to overdue', () => {
   const summary = { completionRate: 80, inProgressCount: 2, overdueCount: 3 };
   const items = [buildTaskBatch(TEAM, { deadline: DEADLINE }), buildTaskBatch(TEAM)];
+  const times = { fetchedAt: new Date(DEADLINE), now: AFTER_DEADLINE };
 
-  expect(getCurrentSummary({ summary, items }, AFTER_DEADLINE)).toEqual({
+  expect(getCurrentSummary({ summary, items }, times)).toEqual({
     completionRate: 80,
     inProgressCount: 1,
     overdueCount: 4,
   });
 });
 
-test('the summary does not count again what the server reported as overdue', () => {
+test('the summary does not count again a deadline that passed before it was fetched', () => {
   const summary = { completionRate: 0, inProgressCount: 0, overdueCount: 1 };
-  const assignments = [buildBatchAssignment({ state: 'overdue_open' })];
-  const items = [buildTaskBatch(TEAM, { deadline: DEADLINE, assignments })];
+  const items = [buildTaskBatch(TEAM, { deadline: DEADLINE })];
+  const times = { fetchedAt: AFTER_DEADLINE, now: AFTER_DEADLINE };
 
-  expect(getCurrentSummary({ summary, items }, AFTER_DEADLINE)).toEqual(summary);
+  expect(getCurrentSummary({ summary, items }, times)).toEqual(summary);
 });
 
 test('athletes who need attention are listed first, and empty lists are left out', () => {
