@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { toExercise, toExerciseValues } from '@/features/exerciseForm';
+import { toExerciseValues } from '@/features/exerciseForm';
 import { useTranslation } from '@/shared/i18n';
 
 /**
@@ -13,8 +13,9 @@ export function useExerciseSource(form, initialSource) {
   const [isExpanded, setIsExpanded] = useState(false);
 
   function hasEdits() {
-    const sourceExercise = toExercise(toExerciseValues(source, formatDuration));
-    return JSON.stringify(toExercise(form.getValues())) !== JSON.stringify(sourceExercise);
+    return Object.entries(toExerciseValues(source, formatDuration)).some(
+      ([name, value]) => JSON.stringify(form.getValues(name)) !== JSON.stringify(value),
+    );
   }
 
   /** Blanks the fields when `template` is undefined. */
