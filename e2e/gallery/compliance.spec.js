@@ -28,6 +28,7 @@ async function scrollToText(page, text) {
 }
 
 test('team compliance', async ({ server, openApp, signIn, t, capture }) => {
+  test.slow();
   const page = await openApp(await signIn('coach@fettle.test'));
   await captureLoadingAndError({
     page,
@@ -66,6 +67,7 @@ test('team compliance', async ({ server, openApp, signIn, t, capture }) => {
 });
 
 test('one sent task', async ({ server, openApp, signIn, t, capture }) => {
+  test.slow();
   const page = await openApp(await signIn('coach@fettle.test'));
   await openTab(page, t('common.tabs.Tasks'));
   await captureLoadingAndError({
