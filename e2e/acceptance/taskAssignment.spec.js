@@ -9,6 +9,8 @@ import { expect, getVisibleText, openTab, pressButton, test } from '../support/f
 const TOMORROW_18_00 = '2027-03-09T18:00:00.000Z';
 
 test('acceptance check 6: team assignment', async ({ server, openApp }) => {
+  // Six phones start one after another.
+  test.slow();
   const { coach, athletes } = await createSquad(server, { athleteCount: 5 });
   const coachPage = await openApp(coach);
 

@@ -48,6 +48,7 @@ export function ExerciseSection({ form, templatesQuery, initialExercise }) {
         {isSummarized && (
           <ExerciseRow
             exercise={source}
+            leading={null}
             trailing={<TextButton label={t('common.edit')} onPress={expandFields} />}
           />
         )}
