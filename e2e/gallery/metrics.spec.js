@@ -9,6 +9,7 @@ import {
 } from '../support/gallery.js';
 
 const ATHLETE_WITHOUT_METRICS = 'rosa.marchetti@fettle.test';
+const PROFILE_POLL_DELAY_MS = 61_000;
 
 function getTile(page, t, type) {
   return page.getByRole('button', { name: t(`metrics.types.${type}.short`) }).last();
@@ -25,6 +26,12 @@ function scrollToEnd(page, t) {
     page,
     t('metrics.visibility.seenBy', { names: '' }),
   ).scrollIntoViewIfNeeded();
+}
+
+async function openEmptyMetrics(page, t) {
+  await openTab(page, t('common.tabs.Metrics'));
+  await expect(getVisibleText(page, t('metrics.empty.message'))).toBeVisible();
+  await scrollToEnd(page, t);
 }
 
 test('metrics of an athlete who syncs', async ({ openApp, signIn, capture, t }) => {
@@ -44,6 +51,16 @@ test('metrics of an athlete who syncs', async ({ openApp, signIn, capture, t }) 
   await expect(getVisibleText(page, t('metrics.sync.done', { time: '09' }))).toBeVisible();
   await page.getByRole('heading', { name: t('common.tabs.Metrics') }).scrollIntoViewIfNeeded();
   await capture(page, 'metrics-filled');
+});
+
+test('metrics on other screens and their history', async ({ openApp, signIn, capture, t }) => {
+  const page = await openApp(await signIn('athlete@fettle.test'));
+  await getTile(page, t, 'vo2max').scrollIntoViewIfNeeded();
+  await capture(page, 'metric-tiles-today');
+  await openTab(page, t('common.tabs.Progress'));
+  await getTile(page, t, 'vo2max').scrollIntoViewIfNeeded();
+  await capture(page, 'metric-charts-filled');
+  await openTab(page, t('common.tabs.Metrics'));
 
   await captureLoadingAndError({
     page,
@@ -88,23 +105,23 @@ test('typing and deleting a value', async ({ openApp, signIn, capture, t }) => {
   await capture(page, 'metric-history-empty');
 });
 
-test('states of Health Connect', async ({ openApp, signIn, capture, t }) => {
+test('Health Connect missing or denied', async ({ openApp, signIn, capture, t }) => {
   const athlete = await signIn(ATHLETE_WITHOUT_METRICS);
-  async function openMetrics(health) {
-    const page = await openApp(athlete, { health });
-    await openTab(page, t('common.tabs.Metrics'));
-    await expect(getVisibleText(page, t('metrics.empty.message'))).toBeVisible();
-    await scrollToEnd(page, t);
-    return page;
-  }
 
-  await capture(await openMetrics('notInstalled'), 'health-connect-not-installed');
+  const page = await openApp(athlete, { health: 'notInstalled' });
+  await openEmptyMetrics(page, t);
+  await capture(page, 'health-connect-not-installed');
 
-  const deniedPage = await openMetrics('denied');
+  const deniedPage = await openApp(athlete, { health: 'denied' });
+  await openEmptyMetrics(deniedPage, t);
   await connectHealthSource(deniedPage, t);
   await capture(deniedPage, 'health-connect-denied');
+});
 
-  const page = await openMetrics('partial');
+test('Health Connect partly granted', async ({ server, openApp, signIn, capture, t }) => {
+  const athlete = await signIn(ATHLETE_WITHOUT_METRICS);
+  const page = await openApp(athlete, { health: 'partial' });
+  await openEmptyMetrics(page, t);
   await page.route('**/metrics/sync', (route) => route.abort());
   await connectHealthSource(page, t);
   const failureNotice = page.getByRole('button', { name: t('metrics.sync.failed') });
@@ -118,4 +135,10 @@ test('states of Health Connect', async ({ openApp, signIn, capture, t }) => {
   await capture(page, 'health-connect-partial');
   await pressButton(page, new RegExp(`^${t('metrics.connection.title')}`));
   await capture(page, 'health-connect-details');
+  await pressButton(page, t('common.close'));
+
+  await athlete.api.patch('/me').send({ healthSyncEnabled: false }).expect(200);
+  await server.clock.jumpTo(server.clock.now().getTime() + PROFILE_POLL_DELAY_MS);
+  await expect(getVisibleText(page, t('metrics.connection.status.syncOff'))).toBeVisible();
+  await capture(page, 'health-connect-sync-off');
 });

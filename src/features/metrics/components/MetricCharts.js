@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { StyleSheet } from 'react-native';
 
 import { useMetricSummaries } from '@/api/metrics';
 import {
@@ -32,7 +33,7 @@ function MetricChartCard({ athleteId, summary: { type, latest, days }, dayCount,
     <Card>
       <Touchable
         onPress={() => navigation.navigate('MetricHistory', { athleteId, type })}
-        style={{ minHeight: sizes.touchTarget }}
+        style={styles.header}
       >
         <Row gap="md">
           <IconAvatar icon={METRIC_TYPES[type].icon} tone="metric" />
@@ -79,3 +80,7 @@ export function MetricCharts({ athleteId, dayCount }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.touchTarget },
+});

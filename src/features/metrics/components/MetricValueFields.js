@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, FormTextField, Row } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
+import { textStyles } from '@/shared/theme';
 
 import { useMetricFormat } from '../hooks/useMetricFormat';
 import { findValueError, isValidMinutes } from '../utils/metricInput';
@@ -21,6 +22,7 @@ export function MetricValueFields({ form, type, onSubmit }) {
   if (type !== SLEEP_TYPE) {
     return (
       <FormTextField
+        inputStyle={styles.input}
         form={form}
         name="value"
         label={t('metrics.form.value')}
@@ -36,6 +38,7 @@ export function MetricValueFields({ form, type, onSubmit }) {
   return (
     <Row gap="md" style={styles.row}>
       <FormTextField
+        inputStyle={styles.input}
         form={form}
         name="hours"
         label={t('metrics.form.hours')}
@@ -46,6 +49,7 @@ export function MetricValueFields({ form, type, onSubmit }) {
         style={styles.field}
       />
       <FormTextField
+        inputStyle={styles.input}
         form={form}
         name="minutes"
         label={t('metrics.form.minutes')}
@@ -61,4 +65,6 @@ export function MetricValueFields({ form, type, onSubmit }) {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   field: { flex: 1 },
+  // A line height would push the text of a one-line input off centre on iOS.
+  input: { ...textStyles.numberHero, lineHeight: undefined },
 });

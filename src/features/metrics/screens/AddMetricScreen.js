@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { useAddMetric } from '@/api/metrics';
 import {
@@ -33,6 +34,7 @@ function MetricTypeChips({ selectedType, onSelect }) {
           label={t(`metrics.types.${type}.short`)}
           isSelected={type === selectedType}
           onPress={() => onSelect(type)}
+          style={styles.chip}
         />
       ))}
     </Row>
@@ -80,3 +82,7 @@ export function AddMetricScreen({ navigation, route }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+});

@@ -77,11 +77,12 @@ function MetricTiles({ query, summaries, now }) {
 }
 
 function VisibilityNote() {
+  const visibilityText = useVisibilityText();
   return (
     <Row style={styles.note}>
       <Eye size={14} color={colors.foregroundMuted} />
       <AppText variant="caption" color={colors.foregroundMuted} style={styles.noteText}>
-        {useVisibilityText()}
+        {visibilityText}
       </AppText>
     </Row>
   );
