@@ -42,10 +42,10 @@ function sumValues(values) {
 
 export const getSdkStatus = async () => device.sdkStatus;
 
-export async function initialize() {
+export const initialize = jest.fn(async () => {
   device.isInitialized = true;
   return true;
-}
+});
 
 export async function getGrantedPermissions() {
   requireClient();
