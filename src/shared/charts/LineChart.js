@@ -68,7 +68,12 @@ export function LineChart({
             />
             {points.length === 0 && <EmptyPlotMessage />}
             {selectedPoint && (
-              <Tooltip point={selectedPoint} plotWidth={width} formatValue={formatValue} />
+              <Tooltip
+                point={selectedPoint}
+                plotWidth={width}
+                plotHeight={PLOT_HEIGHT}
+                formatValue={formatValue}
+              />
             )}
           </View>
         </GestureDetector>

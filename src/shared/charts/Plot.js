@@ -4,7 +4,13 @@ import { colors, radii, tones } from '@/shared/theme';
 
 import { buildLinePath, splitAtGaps } from './geometry';
 
-const MAX_SPARSE_POINT_COUNT = 31;
+/** Dots and line get finer as the points move closer together. */
+function getMarkSizes(pointCount) {
+  if (pointCount <= 7) {
+    return { dotRadius: 4.5, lineWidth: 2 };
+  }
+  return pointCount <= 31 ? { dotRadius: 3.25, lineWidth: 1.5 } : { dotRadius: 2, lineWidth: 1 };
+}
 
 function Selection({ point, color, height }) {
   return (
@@ -13,7 +19,7 @@ function Selection({ point, color, height }) {
       <Circle
         cx={point.x}
         cy={point.y}
-        r={5}
+        r={6}
         fill={point.color ?? color}
         stroke={colors.foreground}
         strokeWidth={2}
@@ -24,7 +30,7 @@ function Selection({ point, color, height }) {
 
 /** Draws projected `points`. `gridYs` and `bandYs` (top, bottom) are vertical coordinates. */
 export function Plot({ width, height, points, selectedPoint, gridYs, bandYs, color }) {
-  const isDense = points.length > MAX_SPARSE_POINT_COUNT;
+  const { dotRadius, lineWidth } = getMarkSizes(points.length);
   return (
     <Svg width={width} height={height}>
       {bandYs && (
@@ -43,7 +49,7 @@ export function Plot({ width, height, points, selectedPoint, gridYs, bandYs, col
         d={splitAtGaps(points).map(buildLinePath).join('')}
         fill="none"
         stroke={color}
-        strokeWidth={isDense ? 1 : 1.5}
+        strokeWidth={lineWidth}
         strokeLinejoin="round"
       />
       {points.map((point) => (
@@ -51,7 +57,7 @@ export function Plot({ width, height, points, selectedPoint, gridYs, bandYs, col
           key={point.localDate}
           cx={point.x}
           cy={point.y}
-          r={isDense ? 2 : 3.25}
+          r={dotRadius}
           fill={point.color ?? color}
         />
       ))}

@@ -5,16 +5,17 @@ import { useTranslation } from '@/shared/i18n';
 import { colors, radii, spacing } from '@/shared/theme';
 import { parseLocalDate } from '@/shared/utils/time';
 
-/** The value and date of a projected `point`, on the side of it that has more room. */
-export function Tooltip({ point, plotWidth, formatValue }) {
+/** The value and date of a projected `point`, on the sides of it that have more room. */
+export function Tooltip({ point, plotWidth, plotHeight, formatValue }) {
   const { formatDayAndMonth } = useTranslation();
-  const position =
+  const verticalPosition = point.y < plotHeight / 2 ? { bottom: 0 } : { top: 0 };
+  const horizontalPosition =
     point.x < plotWidth / 2
       ? { left: point.x + spacing.md }
       : { right: plotWidth - point.x + spacing.md };
 
   return (
-    <View style={[styles.tooltip, position]}>
+    <View style={[styles.tooltip, verticalPosition, horizontalPosition]}>
       <AppText variant="numberSmall" color={point.color}>
         {formatValue(point.value)}
       </AppText>
@@ -26,7 +27,6 @@ export function Tooltip({ point, plotWidth, formatValue }) {
 const styles = StyleSheet.create({
   tooltip: {
     position: 'absolute',
-    top: 0,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.small,
