@@ -21,7 +21,15 @@ export const squadHandlers = {
   },
 
   listAthleteTaskHistory: ({ records }) => ({
-    rate: { completionRate: null, done: 0, late: 0, overdue: 0, open: 0, total: 0, ...records.rate },
+    rate: {
+      completionRate: null,
+      done: 0,
+      late: 0,
+      overdue: 0,
+      open: 0,
+      total: 0,
+      ...records.rate,
+    },
     items: records.assignments,
   }),
 };

@@ -3,3 +3,4 @@ export { TrendsSkeleton } from './components/TrendsSkeleton';
 export { ProgressScreen } from './screens/ProgressScreen';
 export { describeFlaggedItem } from './utils/flaggedItem';
 export { DEFAULT_DAY_COUNT } from './utils/periods';
+export { isUsualScore } from './utils/statistics';

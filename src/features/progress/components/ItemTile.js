@@ -6,16 +6,26 @@ import { AppText, Card, Row } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 import { colors, radii, spacing, tones } from '@/shared/theme';
 
+import { getMovingAverages } from '../utils/statistics';
+
 const RATING_DOMAIN = [1, 5];
+const MAX_UNSMOOTHED_COUNT = 30;
+const SMOOTHING_WINDOW_SIZE = 7;
+
+/** More daily ratings than a tile can resolve hide the trend, so they are smoothed. */
+function buildPoints(checkIns, item) {
+  const ratings = checkIns.map((checkIn) => checkIn[item]);
+  const values =
+    ratings.length > MAX_UNSMOOTHED_COUNT
+      ? getMovingAverages(ratings, SMOOTHING_WINDOW_SIZE)
+      : ratings;
+  return checkIns.map(({ localDate }, index) => ({ localDate, value: values[index] }));
+}
 
 export function ItemTile({ item, checkIns, onPress }) {
   const { t } = useTranslation();
   const title = t(`checkIns.items.${item}.short`);
-  const points = checkIns.map((checkIn) => ({
-    localDate: checkIn.localDate,
-    value: checkIn[item],
-  }));
-  const value = points.at(-1)?.value;
+  const value = checkIns.at(-1)?.[item];
   const color = value ? tones[getAnswerTone(item, value)].color : colors.foregroundMuted;
 
   return (
@@ -30,7 +40,7 @@ export function ItemTile({ item, checkIns, onPress }) {
         </AppText>
         <AppText variant="numberSmall">{value ? t('progress.rating', { value }) : '–'}</AppText>
       </Row>
-      <Sparkline points={points} domain={RATING_DOMAIN} color={color} />
+      <Sparkline points={buildPoints(checkIns, item)} domain={RATING_DOMAIN} color={color} />
     </Card>
   );
 }

@@ -10,7 +10,7 @@ export function LastCheckIn({ localDate, clubDate }) {
     <AppText variant="secondary">
       {localDate
         ? t('squad.lastCheckIn', { day: formatClubDay(localDate) })
-        : t('squad.noRecentCheckIn')}
+        : t('squad.noCheckInYet')}
     </AppText>
   );
 }

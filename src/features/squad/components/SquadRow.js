@@ -3,19 +3,28 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BaselineBadge } from '@/features/checkIns';
-import { describeFlaggedItem } from '@/features/progress';
+import { describeFlaggedItem, isUsualScore } from '@/features/progress';
 import { AppText, Card, Column, Row, ScoreRing, StatusBadge } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 import { colors, radii, spacing } from '@/shared/theme';
-import { capitalizeText } from '@/shared/utils/text';
+import { capitalizeText, joinDetails } from '@/shared/utils/text';
 
 import { useFormatClubDay } from '../hooks/useFormatClubDay';
 import { LastCheckIn } from './LastCheckIn';
 
+/** Most real check-ins are amber, so the row also says when a score is normal for the athlete. */
+function describeCheckIn(t, { flaggedItem, flaggedValue, score, baseline }) {
+  const flaggedText = describeFlaggedItem(t, flaggedItem, flaggedValue);
+  if (!isUsualScore(score, baseline)) {
+    return flaggedText;
+  }
+  return capitalizeText(joinDetails(flaggedItem && flaggedText, t('squad.usualScore')));
+}
+
 function CheckInDetails({ entry, clubDate }) {
   const { t, formatTime } = useTranslation();
   const formatClubDay = useFormatClubDay(clubDate);
-  const { lastCheckInDate, submittedAt, flaggedItem, flaggedValue, score, baseline, note } = entry;
+  const { lastCheckInDate, submittedAt, score, baseline, note } = entry;
   const submissionLabel =
     lastCheckInDate < clubDate
       ? capitalizeText(formatClubDay(lastCheckInDate))
@@ -25,7 +34,7 @@ function CheckInDetails({ entry, clubDate }) {
     <>
       <Row>
         <AppText variant="secondary" style={styles.fill}>
-          {describeFlaggedItem(t, flaggedItem, flaggedValue)}
+          {describeCheckIn(t, entry)}
         </AppText>
         <AppText variant="caption">{submissionLabel}</AppText>
       </Row>

@@ -53,7 +53,7 @@ export function AthleteDetailScreen({ route }) {
       header={
         <>
           {athleteHeader}
-          <SyncNotice query={trendsQuery} />
+          <SyncNotice query={taskQuery.isRefetchError ? taskQuery : trendsQuery} />
           <WellnessTrends trends={trends} dayCount={dayCount} onDayCountChange={setDayCount} />
           <TaskHistoryHeader rate={taskQuery.data?.rate} />
         </>
