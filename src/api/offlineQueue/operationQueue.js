@@ -18,6 +18,11 @@ const MAX_RETRY_DELAY_MS = 60_000;
  * @property {string | null} errorCode Set when the server refused it; it then waits for the user.
  */
 
+/** An error without `code` is a fault of the app, which no automatic retry can fix. */
+function shouldRetry(error) {
+  return error.code !== undefined && (isTransientError(error) || error.status === 401);
+}
+
 /** Sends the operations of `store` in order, one at a time, through `sendOperation`. */
 export function createOperationQueue({ store, sendOperation }) {
   let isStarted = false;
@@ -25,8 +30,17 @@ export function createOperationQueue({ store, sendOperation }) {
   let failureCount = 0;
   let retryTimer;
 
+  async function updateOperations(transform) {
+    try {
+      await store.update(transform);
+    } catch (cause) {
+      const error = new Error('The operation queue could not be written to storage.', { cause });
+      throw Object.assign(error, { code: 'STORAGE_FAILED' });
+    }
+  }
+
   function setErrorCode(operationId, errorCode) {
-    return store.update((operations) =>
+    return updateOperations((operations) =>
       operations.map((operation) =>
         operation.operationId === operationId ? { ...operation, errorCode } : operation,
       ),
@@ -34,7 +48,7 @@ export function createOperationQueue({ store, sendOperation }) {
   }
 
   function removeOperation(operationId) {
-    return store.update((operations) =>
+    return updateOperations((operations) =>
       operations.filter((operation) => operation.operationId !== operationId),
     );
   }
@@ -43,13 +57,14 @@ export function createOperationQueue({ store, sendOperation }) {
   async function settleOperation(operation) {
     try {
       await sendOperation(operation);
-      await removeOperation(operation.operationId);
     } catch (error) {
-      if (isTransientError(error) || error.status === 401) {
+      if (shouldRetry(error)) {
         throw error;
       }
-      await setErrorCode(operation.operationId, error.code);
+      await setErrorCode(operation.operationId, error.code ?? 'INTERNAL_ERROR');
+      return;
     }
+    await removeOperation(operation.operationId);
   }
 
   function findNextOperation() {
@@ -98,7 +113,7 @@ export function createOperationQueue({ store, sendOperation }) {
     async enqueueOperation(type, payload) {
       const occurredAt = new Date().toISOString();
       const operation = { operationId: generateId(), type, payload, occurredAt, errorCode: null };
-      await store.update((operations) => [...operations, operation]);
+      await updateOperations((operations) => [...operations, operation]);
       sendPending();
     },
 

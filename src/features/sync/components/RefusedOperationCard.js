@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useOperationQueue } from '@/api/offlineQueue/useOperations';
-import { AppText, Button, Card, Column, ConfirmSheet, Row } from '@/shared/components';
+import { AppText, Button, Card, Column, ConfirmSheet, Row, useToast } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 import { colors } from '@/shared/theme';
 import { capitalizeText } from '@/shared/utils/text';
@@ -9,8 +9,13 @@ import { capitalizeText } from '@/shared/utils/text';
 export function RefusedOperationCard({ operation, now }) {
   const { t, describeError, formatDayAndTime } = useTranslation();
   const queue = useOperationQueue();
+  const { showError } = useToast();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { operationId, type, payload, occurredAt, errorCode } = operation;
+
+  function retryOperation() {
+    queue.retryOperation(operationId).catch((error) => showError(describeError(error)));
+  }
 
   return (
     <Card>
@@ -22,12 +27,7 @@ export function RefusedOperationCard({ operation, now }) {
       </Column>
       <AppText color={colors.statusRed}>{describeError({ code: errorCode })}</AppText>
       <Row wrap>
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('common.retry')}
-          onPress={() => queue.retryOperation(operationId)}
-        />
+        <Button isCompact variant="secondary" label={t('common.retry')} onPress={retryOperation} />
         <Button
           isCompact
           variant="secondary"

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { useOperationQueue, useOperations } from '@/api/offlineQueue/useOperations';
-import { Notice, Row } from '@/shared/components';
+import { AppText, Notice, Row } from '@/shared/components';
 import { useNow } from '@/shared/hooks/useNow';
 import { useTranslation } from '@/shared/i18n';
 import { toLocalDate } from '@/shared/utils/time';
@@ -30,14 +31,12 @@ function StaleDataNotice({ query, isOnline, pendingCount }) {
     <Notice
       icon={isOnline ? CloudOff : WifiOff}
       title={t(isOnline ? 'sync.refreshFailed' : 'sync.offline')}
-      message={t('sync.lastUpdated', { time })}
       onPress={retrySync}
     >
-      {pendingCount > 0 && (
-        <Row>
-          <PendingSyncBadge count={pendingCount} />
-        </Row>
-      )}
+      <Row wrap gap="xs" style={styles.details}>
+        <AppText variant="secondary">{t('sync.lastUpdated', { time })}</AppText>
+        {pendingCount > 0 && <PendingSyncBadge count={pendingCount} />}
+      </Row>
     </Notice>
   );
 }
@@ -74,3 +73,7 @@ export function SyncNotice({ query }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { justifyContent: 'space-between' },
+});
