@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildAssignment, buildProfile } from './factories';
 import { openTab, pressButton, renderApp } from './renderApp';
 
@@ -18,6 +20,23 @@ export async function renderTaskList(options) {
   return app;
 }
 
+export function queryTaskRow({ title }) {
+  return screen.queryByRole('button', { name: title });
+}
+
 export function openTask({ title }) {
-  return pressButton(new RegExp(`^${title}`));
+  return pressButton(title);
+}
+
+/** Starts and ends on the Open list. */
+export async function markTaskDone(assignment) {
+  await openTask(assignment);
+  await pressButton('Mark done');
+  await pressButton('Back');
+}
+
+/** Starts and ends on the task's screen. */
+export async function undoTask() {
+  await pressButton('Undo');
+  await pressButton('Mark not done');
 }

@@ -1,7 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
 
 import { PendingSyncBadge, SyncNotice } from '@/features/sync';
-import { AppText, Button, Column, ErrorNotice, FormScreen, NavBar, Row } from '@/shared/components';
+import {
+  AppText,
+  Button,
+  Column,
+  ErrorNotice,
+  FormScreen,
+  NavBar,
+  Row,
+  ScrollScreen,
+} from '@/shared/components';
 import { useNow } from '@/shared/hooks/useNow';
 import { useTranslation } from '@/shared/i18n';
 import { colors } from '@/shared/theme';
@@ -33,38 +42,18 @@ function TaskHeading({ assignment: { title, coachName, teamName, isPending } }) 
   );
 }
 
-export function TaskDetail({ assignment, query }) {
-  const { t } = useTranslation();
-  const now = useNow();
-  const { form, submit, isSubmitting, error } = useCompletionForm(assignment);
-  const { state, videoUrl, description, steps } = assignment;
-  const isDone = state === 'done';
-
-  const completionFooter = (
-    <>
-      <ErrorNotice error={error} />
-      <Button
-        variant={state === 'excused' ? 'secondary' : 'primary'}
-        icon={Check}
-        label={t('tasks.completion.action')}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
-    </>
-  );
-  const undoFooter = isUndoAllowed(assignment, now) && (
-    <UndoButton assignment={assignment} now={now} />
-  );
-
+function TaskNavBar({ assignment, now }) {
   return (
-    <FormScreen
-      navBar={
-        <NavBar>
-          <TaskStateBadge assignment={assignment} now={now} isVerbose />
-        </NavBar>
-      }
-      footer={isDone ? undoFooter : completionFooter}
-    >
+    <NavBar>
+      <TaskStateBadge assignment={assignment} now={now} isVerbose />
+    </NavBar>
+  );
+}
+
+function TaskContent({ assignment, query, now }) {
+  const { videoUrl, description, steps } = assignment;
+  return (
+    <>
       <SyncNotice query={query} />
       {videoUrl && <TaskVideo key={videoUrl} url={videoUrl} />}
       <TaskHeading assignment={assignment} />
@@ -72,7 +61,49 @@ export function TaskDetail({ assignment, query }) {
       {Boolean(description) && <AppText color={colors.foregroundSecondary}>{description}</AppText>}
       <ExerciseStats exercise={assignment} />
       <StepList steps={steps} />
-      {!isDone && <CompletionFields form={form} />}
+    </>
+  );
+}
+
+function DoneTask({ assignment, query, now }) {
+  return (
+    <ScrollScreen
+      navBar={<TaskNavBar assignment={assignment} now={now} />}
+      footer={isUndoAllowed(assignment, now) && <UndoButton assignment={assignment} now={now} />}
+    >
+      <TaskContent assignment={assignment} query={query} now={now} />
+    </ScrollScreen>
+  );
+}
+
+function CompletableTask({ assignment, query, now }) {
+  const { t } = useTranslation();
+  const { form, submit, isSubmitting, error } = useCompletionForm(assignment);
+  return (
+    <FormScreen
+      navBar={<TaskNavBar assignment={assignment} now={now} />}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            variant={assignment.state === 'excused' ? 'secondary' : 'primary'}
+            icon={Check}
+            label={t('tasks.completion.action')}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <TaskContent assignment={assignment} query={query} now={now} />
+      <CompletionFields form={form} />
     </FormScreen>
   );
+}
+
+/** A completion swaps the screen, which stops the video and scrolls back to the task's status. */
+export function TaskDetail({ assignment, query }) {
+  const now = useNow();
+  const Task = assignment.state === 'done' ? DoneTask : CompletableTask;
+  return <Task assignment={assignment} query={query} now={now} />;
 }

@@ -7,23 +7,28 @@ import { useTranslation } from '@/shared/i18n';
 import { radii, spacing } from '@/shared/theme';
 import { getExerciseIcon } from '@/shared/utils/exercise';
 import { joinDetails } from '@/shared/utils/text';
+import { toLocalDate } from '@/shared/utils/time';
 
 import { getDeadlineGroup } from '../utils/deadlines';
 import { TaskStateBadge } from './TaskStateBadge';
 
-/** The coach, then what the badge leaves out: the completion time, a missed deadline or the dose. */
-function describeAssignment(assignment, now, { t, formatDayAndTime, formatDose }) {
-  const isOverdue = getDeadlineGroup(assignment, now) === 'overdue';
-  const instant = assignment.completedAt ?? (isOverdue ? assignment.deadline : null);
-  return joinDetails(
-    assignment.coachName ?? t('common.formerCoach'),
-    instant ? formatDayAndTime(instant, now) : formatDose(assignment),
-  );
+/** What the badge leaves out: the time of completion, a missed deadline, or else the dose. */
+function getDetail(assignment, now, { formatDay, formatDayAndTime, formatDose }) {
+  const { state, completedAt, deadline } = assignment;
+  if (completedAt) {
+    return formatDayAndTime(completedAt, now);
+  }
+  if (state === 'excused' || getDeadlineGroup(assignment, now) !== 'overdue') {
+    return formatDose(assignment);
+  }
+  const wasDueToday = toLocalDate(deadline) === toLocalDate(now);
+  return wasDueToday ? formatDayAndTime(deadline, now) : formatDay(deadline, now);
 }
 
 /** `subtitle` replaces the default one. `onPress` receives the assignment. */
 export const TaskRow = memo(function TaskRow({ assignment, now, subtitle, onPress }) {
   const translator = useTranslation();
+  const coachName = assignment.coachName ?? translator.t('common.formerCoach');
   return (
     <Card onPress={onPress && (() => onPress(assignment))} style={styles.card}>
       <IconAvatar icon={getExerciseIcon(assignment)} />
@@ -33,7 +38,7 @@ export const TaskRow = memo(function TaskRow({ assignment, now, subtitle, onPres
             {assignment.title}
           </AppText>
           <AppText variant="secondary">
-            {subtitle ?? describeAssignment(assignment, now, translator)}
+            {subtitle ?? joinDetails(coachName, getDetail(assignment, now, translator))}
           </AppText>
         </Column>
         <TaskStateBadge assignment={assignment} now={now} />

@@ -21,9 +21,13 @@ function VideoFailure({ onRetry, onOpenLink }) {
       <AppText variant="rowTitle" role="alert">
         {t('tasks.video.unavailable')}
       </AppText>
-      <Row wrap style={styles.failureActions}>
-        <TextButton label={t('common.retry')} onPress={onRetry} />
-        <TextButton label={t('tasks.video.openLink')} onPress={onOpenLink} />
+      <Row gap="xl" style={styles.failureActions}>
+        <TextButton label={t('common.retry')} onPress={onRetry} style={styles.failureAction} />
+        <TextButton
+          label={t('tasks.video.openLink')}
+          onPress={onOpenLink}
+          style={styles.failureAction}
+        />
       </Row>
     </View>
   );
@@ -91,5 +95,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  failureActions: { justifyContent: 'center', columnGap: spacing.xl, rowGap: 0 },
+  failureAction: { flexShrink: 1 },
+  failureActions: { maxWidth: '100%' },
 });

@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { useTaskOperations } from '@/api/taskAssignments';
 import { useToast } from '@/shared/components';
@@ -15,8 +14,6 @@ export function useCompletionForm(assignment) {
 
   const submission = useFormSubmit(form, async ({ effort, comment }) => {
     await completeTask(assignment, { effort, comment: comment.trim() || null });
-    Keyboard.dismiss();
-    form.reset();
     showSuccess(t('tasks.completion.saved'));
   });
 
