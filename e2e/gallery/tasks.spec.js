@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createSquad } from '../../server/test/support/factories.js';
 import { createBatch, withdrawBatch } from '../../server/test/support/taskFactories.js';
 import {
@@ -163,4 +165,26 @@ test('a withdrawn task and Not sent', async ({ server, openApp, language, t, cap
   await pressButton(page, t('tasks.list.emptyOpen.action'));
   await waitForText(page, t('tasks.list.emptyDone.title'));
   await capture(page, 'task-list-done-empty');
+});
+
+test('a task that is in no list', async ({ server, openApp, language, t, capture }) => {
+  const { athlete } = await createSquadInLanguage(server, language);
+  const page = await openApp(athlete);
+  const assignmentId = randomUUID();
+  await waitForText(page, t('tasks.list.emptyOpen.title'));
+
+  await captureLoadingAndError({
+    page,
+    t,
+    capture,
+    name: 'task-detail',
+    url: `**/task-assignments/${assignmentId}`,
+    openScreen: () =>
+      page.evaluate(
+        (detail) => window.dispatchEvent(new CustomEvent('fettle:reminder', { detail })),
+        { type: 'task', assignmentId },
+      ),
+  });
+  await waitForText(page, t('tasks.unavailable.NOT_FOUND'));
+  await capture(page, 'task-detail-not-found');
 });
