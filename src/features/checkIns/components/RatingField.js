@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Row } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
-import { colors, tones } from '@/shared/theme';
+import { colors, spacing, tones } from '@/shared/theme';
 
 import { getAnswerTone, RATINGS } from '../utils/checkInItems';
 import { RatingSlider } from './RatingSlider';
@@ -38,7 +38,7 @@ export function RatingField({ form, item }) {
         color={color}
         onChange={onChange}
       />
-      <Row aria-hidden style={styles.labels}>
+      <Row aria-hidden style={[styles.labels, styles.endLabels]}>
         <AppText variant="caption">{describeRating(RATINGS[0])}</AppText>
         <AppText variant="caption">{describeRating(RATINGS.at(-1))}</AppText>
       </Row>
@@ -48,5 +48,7 @@ export function RatingField({ form, item }) {
 
 const styles = StyleSheet.create({
   labels: { justifyContent: 'space-between' },
+  // Nearer to their own track than to the next title, without covering the slider's touch target.
+  endLabels: { marginTop: -spacing.xs, marginBottom: spacing.sm, pointerEvents: 'none' },
   title: { flexShrink: 1 },
 });

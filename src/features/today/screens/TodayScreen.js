@@ -16,6 +16,18 @@ import { TodaySkeleton } from '../components/TodaySkeleton';
 import { useToday } from '../hooks/useToday';
 import { getDayPeriod, getFirstName } from '../utils/greeting';
 
+function NoTeamNotice() {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="amber"
+      icon={Shirt}
+      title={t('today.noTeam.title')}
+      message={t('today.noTeam.message')}
+    />
+  );
+}
+
 export function TodayScreen() {
   const { t, formatLongDate } = useTranslation();
   const { displayName, teams } = useProfile();
@@ -42,19 +54,11 @@ export function TodayScreen() {
       {isCardVisible && (
         <CheckInCard localDate={localDate} checkIn={checkIn} recentDays={recentDays} />
       )}
-      {checkIn && <ReminderOffer />}
-      {teams.length === 0 && (
-        <Notice
-          tone="amber"
-          icon={Shirt}
-          title={t('today.noTeam.title')}
-          message={t('today.noTeam.message')}
-        />
-      )}
+      {checkIn && !checkIn.isPending && <ReminderOffer />}
       {query.data ? (
         <>
           <NudgeBanners />
-          {teams.length > 0 && <TodayTasks />}
+          {teams.length > 0 ? <TodayTasks /> : <NoTeamNotice />}
           <LatestMetricTiles metrics={query.data.latestMetrics} />
         </>
       ) : (
