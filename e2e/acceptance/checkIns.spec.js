@@ -103,17 +103,17 @@ test.describe('a slider under a finger', () => {
   async function swipeFromSlider(page, offset) {
     await pressButton(page, 'Check in');
     const slider = page.getByRole('slider', { name: 'Stress' });
-    const box = await slider.boundingBox();
+    const bounds = await slider.boundingBox();
     const start = await getRatingPosition(slider, 2);
     const session = await page.context().newCDPSession(page);
     for (const fraction of [0, 0.2, 0.4, 0.6, 0.8, 1]) {
-      const x = box.x + start.x + offset.x * fraction;
-      const y = box.y + start.y + offset.y * fraction;
+      const x = bounds.x + start.x + offset.x * fraction;
+      const y = bounds.y + start.y + offset.y * fraction;
       const type = fraction === 0 ? 'touchStart' : 'touchMove';
       await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    return { slider, initialTop: box.y };
+    return { slider, initialTop: bounds.y };
   }
 
   test('follows a horizontal drag', async ({ server, openApp }) => {

@@ -5,13 +5,13 @@ import { listReminders } from './listReminders';
 
 const translator = { t: (key) => key, formatTime: String };
 
-function listRemindersFor(overrides) {
+function listTestReminders(overrides) {
   const state = { reminderTime: '20:00', checkInDate: null, assignments: [], now: NOW };
   return listReminders({ ...state, ...overrides }, translator);
 }
 
 function listTaskDates(deadline) {
-  return listRemindersFor({ assignments: [buildAssignment({ deadline })] })
+  return listTestReminders({ assignments: [buildAssignment({ deadline })] })
     .filter(({ data }) => data.type === 'task')
     .map(({ date }) => date);
 }
@@ -21,11 +21,11 @@ test.each([
   ['tomorrow once the time has passed', { reminderTime: '07:30' }, '2027-03-09T07:30+01:00'],
   ['tomorrow when today is done', { checkInDate: '2027-03-08' }, '2027-03-09T20:00+01:00'],
 ])('the next check-in reminder is %s', (_description, overrides, expectedTime) => {
-  expect(listRemindersFor(overrides)[0].date).toEqual(new Date(expectedTime));
+  expect(listTestReminders(overrides)[0].date).toEqual(new Date(expectedTime));
 });
 
 test('the check-in reminder keeps its local time across a daylight saving change', () => {
-  const reminder = listRemindersFor().find(({ identifier }) => identifier.endsWith('2027-03-28'));
+  const reminder = listTestReminders().find(({ identifier }) => identifier.endsWith('2027-03-28'));
 
   expect(reminder.date).toEqual(new Date('2027-03-28T20:00+02:00'));
 });
@@ -47,7 +47,7 @@ test('of more than 64 reminders, the earliest are kept', () => {
     buildAssignment({ deadline: new Date(NOW.getTime() + (102 - index) * HOUR_MS).toISOString() }),
   );
 
-  const reminders = listRemindersFor({ assignments });
+  const reminders = listTestReminders({ assignments });
 
   expect(reminders).toHaveLength(64);
   expect(reminders[0].data.assignmentId).toBe(assignments.at(-1).id);
@@ -57,7 +57,7 @@ test('a reminder keeps its identifier when its time changes', () => {
   const assignment = buildAssignment({ deadline: '2027-03-09T17:00:00.000Z' });
   const movedAssignment = { ...assignment, deadline: '2027-03-12T17:00:00.000Z' };
   const listIdentifiers = (overrides) =>
-    new Set(listRemindersFor(overrides).map(({ identifier }) => identifier));
+    new Set(listTestReminders(overrides).map(({ identifier }) => identifier));
 
   expect(listIdentifiers({ reminderTime: '21:00', assignments: [movedAssignment] })).toEqual(
     listIdentifiers({ assignments: [assignment] }),
