@@ -37,11 +37,13 @@ export function useTeamsRouteBelow() {
       return;
     }
     wasCoaching.current = isCoaching;
-    const { routes } = navigation.getState();
-    const upperRoutes = routes.slice(routes.findIndex(({ key }) => key === routeKey));
+    const state = navigation.getState();
+    const upperRoutes = state.routes.slice(state.routes.findIndex(({ key }) => key === routeKey));
     const lowerRoutes = isCoaching
       ? [createTabsRoute('Club'), { name: 'Teams' }]
       : [createTabsRoute('Teams')];
-    navigation.reset({ routes: [...lowerRoutes, ...upperRoutes] });
+    const routes = [...lowerRoutes, ...upperRoutes];
+    // A partial state would be filtered by the route names from before the change.
+    navigation.reset({ ...state, routes, index: routes.length - 1 });
   }, [isCoaching, navigation, routeKey]);
 }

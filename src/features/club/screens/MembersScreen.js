@@ -89,7 +89,10 @@ export function MembersScreen({ navigation, route }) {
             />
           </MemberListFallback>
         }
-        footer={selection.isSelecting && <BulkActivationFooter selection={selection} />}
+        footer={
+          group === 'pending' &&
+          selection.isSelecting && <BulkActivationFooter selection={selection} />
+        }
       />
       {sheet && <MemberSheet {...sheet} onClose={() => setSheet(null)} />}
     </>

@@ -1,5 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect } from 'react';
 
 import { useProfile } from '@/api/profile';
 import { useDeleteTeam, useTeamQuery } from '@/api/teams';
@@ -8,7 +7,6 @@ import {
   AppText,
   Avatar,
   Badge,
-  IconButton,
   ListGroupItem,
   ListRow,
   ListScreen,
@@ -19,7 +17,7 @@ import {
 } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 
-import { TeamMenuSheet } from '../components/TeamMenuSheet';
+import { TeamActions } from '../components/TeamActions';
 import { TeamSection } from '../components/TeamSection';
 import { useTeamsRouteBelow } from '../hooks/useManagerNavigation';
 
@@ -51,7 +49,6 @@ export function TeamDetailScreen({ navigation, route }) {
   const deleteTeam = useDeleteTeam(teamId);
   const query = useTeamQuery(teamId, { enabled: !deleteTeam.isPending && !deleteTeam.isSuccess });
   const team = query.data;
-  const [menuTeam, setMenuTeam] = useState(null);
   useTeamsRouteBelow();
 
   // Deleting the manager's last team changes the routes below, which must happen before going back.
@@ -67,53 +64,38 @@ export function TeamDetailScreen({ navigation, route }) {
   }
 
   return (
-    <>
-      <ListScreen
-        navBar={
-          <NavBar>
-            {team && (
-              <IconButton
-                icon={Ellipsis}
-                label={t('club.team.menu')}
-                onPress={() => setMenuTeam(team)}
-              />
-            )}
-          </NavBar>
-        }
-        onRefresh={query.refetch}
-        header={
-          <>
-            {team && (
-              <AppText variant="title" role="heading" maxFontSizeMultiplier={1.2}>
-                {team.name}
-              </AppText>
-            )}
-            <SyncNotice query={query} />
-          </>
-        }
-        isGrouped
-        sections={team ? groupMembersByKind(team.members) : []}
-        keyExtractor={(member) => member.userId}
-        renderSectionHeader={({ section }) => (
-          <TeamSection teamId={teamId} kind={section.key} memberCount={section.data.length} />
-        )}
-        renderItem={({ item: member, index, section }) => (
-          <TeamMemberRow
-            name={member.displayName}
-            isSelf={member.userId === ownUserId}
-            isFirst={index === 0}
-            isLast={index === section.data.length - 1}
-          />
-        )}
-        empty={<QueryFallback query={query} skeleton={<SkeletonRows count={5} />} />}
-      />
-      {menuTeam && (
-        <TeamMenuSheet
-          team={menuTeam}
-          onDelete={confirmDeletion}
-          onClose={() => setMenuTeam(null)}
+    <ListScreen
+      navBar={
+        <NavBar>
+          <TeamActions teamId={teamId} teamName={team?.name} onDelete={confirmDeletion} />
+        </NavBar>
+      }
+      onRefresh={query.refetch}
+      header={
+        <>
+          {team && (
+            <AppText variant="title" role="heading" maxFontSizeMultiplier={1.2}>
+              {team.name}
+            </AppText>
+          )}
+          <SyncNotice query={query} />
+        </>
+      }
+      isGrouped
+      sections={team ? groupMembersByKind(team.members) : []}
+      keyExtractor={(member) => member.userId}
+      renderSectionHeader={({ section }) => (
+        <TeamSection teamId={teamId} kind={section.key} memberCount={section.data.length} />
+      )}
+      renderItem={({ item: member, index, section }) => (
+        <TeamMemberRow
+          name={member.displayName}
+          isSelf={member.userId === ownUserId}
+          isFirst={index === 0}
+          isLast={index === section.data.length - 1}
         />
       )}
-    </>
+      empty={<QueryFallback query={query} skeleton={<SkeletonRows count={5} />} />}
+    />
   );
 }

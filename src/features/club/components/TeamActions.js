@@ -1,19 +1,20 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { useRenameTeam } from '@/api/teams';
-import { ActionRow, ConfirmSheet, Sheet, useToast } from '@/shared/components';
+import { ConfirmSheet, IconButton, Row, useToast } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 
 import { TeamNameSheet } from './TeamNameSheet';
 
-export function TeamMenuSheet({ team, onDelete, onClose }) {
+/** Rename and Delete, both disabled while `teamName` is not loaded. */
+export function TeamActions({ teamId, teamName, onDelete }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const renameTeam = useRenameTeam(team.id);
+  const renameTeam = useRenameTeam(teamId);
   const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
 
   async function saveName(name) {
     await renameTeam.mutateAsync(name);
@@ -21,38 +22,37 @@ export function TeamMenuSheet({ team, onDelete, onClose }) {
   }
 
   return (
-    <Sheet title={team.name} onClose={onClose}>
-      <View>
-        <ActionRow
-          icon={Pencil}
-          title={t('club.team.rename')}
-          onPress={() => setOpenSheet('rename')}
-        />
-        <ActionRow
-          icon={Trash}
-          isDestructive
-          title={t('club.team.delete')}
-          onPress={() => setOpenSheet('delete')}
-        />
-      </View>
+    <Row>
+      <IconButton
+        icon={Pencil}
+        label={t('club.team.rename')}
+        disabled={!teamName}
+        onPress={() => setOpenSheet('rename')}
+      />
+      <IconButton
+        icon={Trash}
+        label={t('club.team.delete')}
+        disabled={!teamName}
+        onPress={() => setOpenSheet('delete')}
+      />
       {openSheet === 'rename' && (
         <TeamNameSheet
           title={t('club.team.rename')}
           confirmLabel={t('common.save')}
-          initialName={team.name}
+          initialName={teamName}
           onSave={saveName}
-          onClose={onClose}
+          onClose={closeSheet}
         />
       )}
       {openSheet === 'delete' && (
         <ConfirmSheet
-          title={t('club.team.deleteTitle', { team: team.name })}
+          title={t('club.team.deleteTitle')}
           message={t('club.team.deleteMessage')}
           confirmLabel={t('common.delete')}
           onConfirm={onDelete}
-          onClose={onClose}
+          onClose={closeSheet}
         />
       )}
-    </Sheet>
+    </Row>
   );
 }
