@@ -119,7 +119,10 @@ test('a new club whose manager coaches', async ({ server, openApp, language, t, 
   await pressButton(page, t('common.back'));
   await expect(page.getByRole('button', { name: /Under 17s/ })).toContainText('Morgan Hale');
   await capture(page, 'teams-pushed');
-  await pressButton(page, t('common.back'));
+
+  // The change of the manager's teams cleared the cached club.
+  const openScreen = () => pressButton(page, t('common.back'));
+  await captureLoadingAndError({ page, t, capture, name: 'club', url: /\/clubs\//, openScreen });
   await expect(getVisibleText(page, t('club.code.title'), { exact: true })).toBeVisible();
   await capture(page, 'club-coaching');
 });

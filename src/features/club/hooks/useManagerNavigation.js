@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import { useProfile } from '@/api/profile';
@@ -25,25 +25,29 @@ function createTabsRoute(tabName) {
 /**
  * The navigator drops the Teams route when the manager starts or stops coaching. This puts it back
  * in its new form below the calling screen, so that Back still leads to the list of teams.
+ *
+ * Returns false while the navigator has not yet followed the profile.
  */
 export function useTeamsRouteBelow() {
   const navigation = useNavigation();
   const { key: routeKey } = useRoute();
   const isCoaching = useIsCoaching();
-  const wasCoaching = useRef(isCoaching);
+  const isTeamsPushed = useNavigationState(({ routeNames }) => routeNames.includes('Teams'));
+  const wasTeamsPushed = useRef(isTeamsPushed);
 
   useEffect(() => {
-    if (wasCoaching.current === isCoaching) {
+    if (wasTeamsPushed.current === isTeamsPushed) {
       return;
     }
-    wasCoaching.current = isCoaching;
+    wasTeamsPushed.current = isTeamsPushed;
     const state = navigation.getState();
     const upperRoutes = state.routes.slice(state.routes.findIndex(({ key }) => key === routeKey));
-    const lowerRoutes = isCoaching
+    const lowerRoutes = isTeamsPushed
       ? [createTabsRoute('Club'), { name: 'Teams' }]
       : [createTabsRoute('Teams')];
     const routes = [...lowerRoutes, ...upperRoutes];
-    // A partial state would be filtered by the route names from before the change.
     navigation.reset({ ...state, routes, index: routes.length - 1 });
-  }, [isCoaching, navigation, routeKey]);
+  }, [isTeamsPushed, navigation, routeKey]);
+
+  return isTeamsPushed === isCoaching;
 }

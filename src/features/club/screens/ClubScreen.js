@@ -1,8 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet } from 'react-native';
 
-import { useClubQuery } from '@/api/clubs';
-import { useProfile } from '@/api/profile';
+import { useClubQuery, useOwnClub } from '@/api/clubs';
 import { SyncNotice } from '@/features/sync';
 import {
   Column,
@@ -32,7 +31,7 @@ function ClubSkeleton() {
 
 export function ClubScreen({ navigation }) {
   const { t } = useTranslation();
-  const { membership } = useProfile();
+  const { name } = useOwnClub();
   const isCoaching = useIsCoaching();
   const query = useClubQuery();
   const club = query.data;
@@ -41,7 +40,7 @@ export function ClubScreen({ navigation }) {
     <ScrollScreen onRefresh={query.refetch}>
       <Row style={styles.titleRow}>
         <Column fill>
-          <PageTitle overline={t('common.roles.manager')} title={membership.club.name} />
+          <PageTitle overline={t('common.roles.manager')} title={name} />
         </Column>
         <IconButton
           icon={Settings}

@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { useClubQuery, useUpdateClub } from '@/api/clubs';
-import { useProfile } from '@/api/profile';
+import { useClubQuery, useOwnClub, useUpdateClub } from '@/api/clubs';
 import {
   Button,
   DiscardGuard,
@@ -22,7 +21,7 @@ import { TimeZoneField } from '../components/TimeZoneField';
 export function ClubSettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { club } = useProfile().membership;
+  const club = useOwnClub();
   const query = useClubQuery();
   const updateClub = useUpdateClub();
   const form = useForm({ defaultValues: { name: club.name, timezone: club.timezone } });

@@ -49,14 +49,14 @@ export function TeamDetailScreen({ navigation, route }) {
   const deleteTeam = useDeleteTeam(teamId);
   const query = useTeamQuery(teamId, { enabled: !deleteTeam.isPending && !deleteTeam.isSuccess });
   const team = query.data;
-  useTeamsRouteBelow();
+  const areRoutesCurrent = useTeamsRouteBelow();
 
   // Deleting the manager's last team changes the routes below, which must happen before going back.
   useEffect(() => {
-    if (deleteTeam.isSuccess) {
+    if (deleteTeam.isSuccess && areRoutesCurrent) {
       navigation.goBack();
     }
-  }, [deleteTeam.isSuccess, navigation]);
+  }, [deleteTeam.isSuccess, areRoutesCurrent, navigation]);
 
   async function confirmDeletion() {
     await deleteTeam.mutateAsync();

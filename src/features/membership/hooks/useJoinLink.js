@@ -6,7 +6,10 @@ import { useToast } from '@/shared/components';
 import { useIncomingLink } from '@/shared/hooks/useIncomingLink';
 import { useTranslation } from '@/shared/i18n';
 
-/** Opens JoinClub with the code of a join link, also of one that arrived before sign-up. */
+/**
+ * Opens JoinClub with the code of a join link, also of one that arrived before sign-up. Call it above
+ * the navigator, whose mount effect would overwrite a navigation from the mount of its first screen.
+ */
 export function useJoinLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -9,7 +9,6 @@ import { ChoiceCard } from '../components/ChoiceCard';
 import { Introduction } from '../components/Introduction';
 import { OnboardingBar } from '../components/OnboardingBar';
 import { SquadIllustration } from '../components/SquadIllustration';
-import { useJoinLink } from '../hooks/useJoinLink';
 
 /** On a shorter screen the illustration would push both choices out of view. */
 const ILLUSTRATION_MIN_WINDOW_HEIGHT = 700;
@@ -17,7 +16,6 @@ const ILLUSTRATION_MIN_WINDOW_HEIGHT = 700;
 export function JoinOrCreateScreen({ navigation }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  useJoinLink();
 
   return (
     <ScrollScreen navBar={<OnboardingBar />}>

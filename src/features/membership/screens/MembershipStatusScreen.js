@@ -13,7 +13,6 @@ import { useTranslation } from '@/shared/i18n';
 import { CancelRequestButton } from '../components/CancelRequestButton';
 import { OnboardingBar } from '../components/OnboardingBar';
 import { RequestProgress } from '../components/RequestProgress';
-import { useJoinLink } from '../hooks/useJoinLink';
 
 const APPEARANCE_BY_STATE = {
   pending: { icon: Hourglass, tone: 'accent' },
@@ -48,7 +47,6 @@ export function MembershipStatusScreen({ navigation }) {
   const refreshProfile = useRefreshProfile();
   const isOnline = useIsOnline();
   const isPending = state === 'pending';
-  useJoinLink();
 
   return (
     <ScrollScreen
