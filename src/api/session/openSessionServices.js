@@ -39,8 +39,9 @@ export async function openSessionServices({
     if (code === 'UNAUTHENTICATED') {
       onUnauthenticated();
     } else if (code === 'MEMBERSHIP_INACTIVE' || code === 'FORBIDDEN') {
-      // The profile decides which screens the user gets.
-      queryClient.invalidateQueries({ queryKey: queryKeys.profile });
+      // The profile decides which screens the user gets. A changed profile resets the club queries,
+      // so if their 403s cancelled a running profile request, the two would repeat without end.
+      queryClient.invalidateQueries({ queryKey: queryKeys.profile }, { cancelRefetch: false });
     }
   }
 
