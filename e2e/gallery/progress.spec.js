@@ -10,7 +10,7 @@ import {
 } from '../support/gallery.js';
 
 function selectPeriod(page, t, dayCount) {
-  return page.getByRole('tab', { name: t('progress.period', { dayCount }) }).click();
+  return page.getByRole('tab', { name: t('common.period', { dayCount }) }).click();
 }
 
 test('progress of the demo athlete', async ({ openApp, signIn, capture, t }) => {

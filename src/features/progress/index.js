@@ -2,5 +2,4 @@ export { WellnessTrends } from './components/WellnessTrends';
 export { TrendsSkeleton } from './components/TrendsSkeleton';
 export { ProgressScreen } from './screens/ProgressScreen';
 export { describeFlaggedItem } from './utils/flaggedItem';
-export { DEFAULT_DAY_COUNT } from './utils/periods';
 export { isUsualScore } from './utils/statistics';

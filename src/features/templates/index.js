@@ -1,3 +1,4 @@
+export { ExercisePreview } from './components/ExercisePreview';
 export { ExerciseRow } from './components/ExerciseRow';
 export { useStarterTemplates } from './hooks/useStarterTemplates';
 export { LibraryScreen } from './screens/LibraryScreen';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 import { colors } from '@/shared/theme';
-import { parseLocalDate, toLocalDate } from '@/shared/utils/time';
+import { parseLocalDate, shiftDate, toLocalDate } from '@/shared/utils/time';
 
-import { countDaysBetween, shiftDate } from './geometry';
+import { countDaysBetween } from './geometry';
 
 const LABEL_HEIGHT = 24;
 

@@ -1,17 +1,12 @@
-import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { parseLocalDate, toLocalDate } from '@/shared/utils/time';
+import { parseLocalDate } from '@/shared/utils/time';
 
 const TARGET_INTERVAL_COUNT = 3;
 const STEP_FACTORS = [1, 2, 5, 10];
 
 export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
-}
-
-export function shiftDate(localDate, dayCount) {
-  return toLocalDate(addDays(parseLocalDate(localDate), dayCount));
 }
 
 export function getExtent(values) {

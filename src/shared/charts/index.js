@@ -1,3 +1,3 @@
 export { LineChart } from './LineChart';
+export { DEFAULT_DAY_COUNT, PeriodPicker } from './PeriodPicker';
 export { Sparkline } from './Sparkline';
-export { shiftDate } from './geometry';

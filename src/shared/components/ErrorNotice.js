@@ -8,6 +8,8 @@ import { Notice } from './Notice';
 export function ErrorNotice({ error }) {
   const { describeError } = useTranslation();
   return (
-    error && <Notice role="alert" tone="red" icon={CircleAlert} title={describeError(error)} />
+    error && (
+      <Notice accessible role="alert" tone="red" icon={CircleAlert} title={describeError(error)} />
+    )
   );
 }

@@ -35,6 +35,6 @@ export { StatRow } from './StatRow';
 export { STATUS_ICONS, StatusBadge } from './StatusBadge';
 export { SwitchRow } from './SwitchRow';
 export { TextButton } from './TextButton';
-export { FieldError, TextField } from './TextField';
+export { FieldError } from './TextField';
 export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
 export const MINUTE_MS = 60_000;
@@ -17,4 +18,9 @@ export function toLocalDate(instant) {
 export function parseLocalDate(localDate) {
   const [year, month, day] = localDate.split('-').map(Number);
   return new Date(year, month - 1, day);
+}
+
+/** Returns the calendar date `dayCount` days after `localDate`. */
+export function shiftDate(localDate, dayCount) {
+  return toLocalDate(addDays(parseLocalDate(localDate), dayCount));
 }

@@ -1,19 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { ExerciseRow } from '@/features/templates';
-import { AppText, Badge, Button, ListGroup, Notice, Row, Sheet } from '@/shared/components';
+import { ExercisePreview, ExerciseRow } from '@/features/templates';
+import { AppText, Button, ListGroup, Notice, Sheet } from '@/shared/components';
 import { useAdapters } from '@/shared/hooks/useAdapters';
 import { useTranslation } from '@/shared/i18n';
-import { colors } from '@/shared/theme';
 
 function ExerciseSheet({ batch, now, onClose }) {
-  const { t, formatDose, formatDayAndTime } = useTranslation();
+  const { t, formatDayAndTime } = useTranslation();
   const { links } = useAdapters();
   const [hasLinkFailed, setHasLinkFailed] = useState(false);
-  const dose = formatDose(batch);
 
   const videoButton = batch.videoUrl && (
     <Button
@@ -34,22 +31,7 @@ function ExerciseSheet({ batch, now, onClose }) {
           title={t('compliance.exercise.videoFailed')}
         />
       )}
-      {Boolean(dose) && (
-        <Row>
-          <Badge tone="accent" label={dose} />
-        </Row>
-      )}
-      {Boolean(batch.description) && (
-        <AppText color={colors.foregroundSecondary}>{batch.description}</AppText>
-      )}
-      {batch.steps.map((step, index) => (
-        <Row key={index} style={styles.step}>
-          <AppText variant="numberSmall" color={colors.accent} style={styles.stepNumber}>
-            {index + 1}
-          </AppText>
-          <AppText style={styles.stepText}>{step}</AppText>
-        </Row>
-      ))}
+      <ExercisePreview exercise={batch} />
       <AppText variant="caption">
         {t('compliance.exercise.origin', {
           name: batch.coachName ?? t('common.formerCoach'),
@@ -84,9 +66,3 @@ export function SentExercise({ batch, now }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { alignItems: 'flex-start' },
-  stepNumber: { minWidth: 20 },
-  stepText: { flex: 1 },
-});

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Card, Column, Row, SegmentedControl } from '@/shared/components';
+import { DEFAULT_DAY_COUNT, PeriodPicker } from '@/shared/charts';
+import { AppText, Card, Column, Row } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 import { colors, spacing } from '@/shared/theme';
 
@@ -10,9 +11,6 @@ import { calculateStatistics, selectPeriod } from '../utils/metricDays';
 import { MetricChart } from './MetricChart';
 import { MetricSource } from './MetricSource';
 import { MetricValue } from './MetricValue';
-
-const DAY_COUNTS = [7, 30, 90];
-const DEFAULT_DAY_COUNT = 30;
 
 function StatisticsRow({ type, points }) {
   const { t } = useTranslation();
@@ -35,13 +33,8 @@ function StatisticsRow({ type, points }) {
 
 /** The latest value of a MetricSummary, and its chart and statistics over a chosen period. */
 export function MetricOverview({ summary: { type, latest, days }, now }) {
-  const { t } = useTranslation();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const period = selectPeriod(days, dayCount, now);
-  const options = DAY_COUNTS.map((count) => ({
-    value: count,
-    label: t('metrics.history.period', { dayCount: count }),
-  }));
 
   return (
     <>
@@ -49,7 +42,7 @@ export function MetricOverview({ summary: { type, latest, days }, now }) {
         <MetricValue metric={latest} variant="numberHero" />
         <MetricSource metric={latest} now={now} />
       </Column>
-      <SegmentedControl options={options} value={dayCount} onChange={setDayCount} />
+      <PeriodPicker dayCount={dayCount} onChange={setDayCount} />
       <Card>
         <MetricChart type={type} period={period} />
         {period.points.length > 1 && <StatisticsRow type={type} points={period.points} />}

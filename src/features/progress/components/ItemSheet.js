@@ -1,12 +1,10 @@
-import { getAnswerTone } from '@/features/checkIns';
+import { getAnswerTone, RATINGS } from '@/features/checkIns';
+import { PeriodPicker } from '@/shared/charts';
 import { AppText, Card, Sheet, StatRow } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 
 import { summarizeValues } from '../utils/statistics';
 import { PeriodChart } from './PeriodChart';
-import { PeriodPicker } from './PeriodPicker';
-
-const RATINGS = [1, 2, 3, 4, 5];
 
 export function ItemSheet({ item, period, onDayCountChange, onClose }) {
   const { t, formatNumber } = useTranslation();

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { CHECK_IN_ITEMS } from '@/features/checkIns';
+import { PeriodPicker } from '@/shared/charts';
 import { Row } from '@/shared/components';
 
 import { selectPeriod } from '../utils/periods';
 import { ItemSheet } from './ItemSheet';
 import { ItemTile } from './ItemTile';
-import { PeriodPicker } from './PeriodPicker';
 import { ScoreCard } from './ScoreCard';
 import { StreakCard } from './StreakCard';
 

@@ -5,6 +5,7 @@ import { useProfile } from '@/api/profile';
 import { useRefreshAthleteData, useTrendsQuery } from '@/api/trends';
 import { MetricCharts } from '@/features/metrics';
 import { SyncNotice } from '@/features/sync';
+import { DEFAULT_DAY_COUNT } from '@/shared/charts';
 import { ListScreen, Notice, PageTitle, QueryFallback, SectionHeader } from '@/shared/components';
 import { useNow } from '@/shared/hooks/useNow';
 import { useTranslation } from '@/shared/i18n';
@@ -13,7 +14,7 @@ import { getDeviceTimeZone, toLocalDate } from '@/shared/utils/time';
 import { CheckInHistoryRow } from '../components/CheckInHistoryRow';
 import { TrendsSkeleton } from '../components/TrendsSkeleton';
 import { WellnessTrends } from '../components/WellnessTrends';
-import { DEFAULT_DAY_COUNT, selectPeriod } from '../utils/periods';
+import { selectPeriod } from '../utils/periods';
 
 export function ProgressScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,7 +1,4 @@
-import { shiftDate } from '@/shared/charts';
-
-export const DAY_COUNTS = [7, 30, 90];
-export const DEFAULT_DAY_COUNT = 30;
+import { shiftDate } from '@/shared/utils/time';
 
 /** The last `dayCount` dates of `trends`, as `{ dayCount, startDate, endDate, checkIns }`. */
 export function selectPeriod(trends, dayCount) {

@@ -1,7 +1,7 @@
+import { useClubDate } from '@/api/useClubDate';
 import { BaselineBadge } from '@/features/checkIns';
 import { AppText, Column, Row, ScoreRing, StatusBadge } from '@/shared/components';
 
-import { useClubDate } from '../hooks/useClubDate';
 import { LastCheckIn } from './LastCheckIn';
 
 /** Today's status from the trends `query`. `displayName` names the athlete while that loads. */

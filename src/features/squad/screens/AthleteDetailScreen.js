@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { useRefreshAthleteData, useTaskHistoryQuery, useTrendsQuery } from '@/api/trends';
 import { MetricCharts } from '@/features/metrics';
-import { DEFAULT_DAY_COUNT, TrendsSkeleton, WellnessTrends } from '@/features/progress';
+import { TrendsSkeleton, WellnessTrends } from '@/features/progress';
 import { SyncNotice } from '@/features/sync';
+import { DEFAULT_DAY_COUNT } from '@/shared/charts';
 import { Column, ListScreen, NavBar, QueryFallback, ScrollScreen } from '@/shared/components';
 import { useNow } from '@/shared/hooks/useNow';
 import { spacing } from '@/shared/theme';

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 
 import { useSquadQuery } from '@/api/squad';
+import { useClubDate } from '@/api/useClubDate';
 import { useSelectedTeam } from '@/features/teamSelection';
 import { Button, ListScreen, QueryFallback, SkeletonCard, SkeletonRows } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
@@ -8,7 +9,6 @@ import { useTranslation } from '@/shared/i18n';
 import { EmptySquad } from '../components/EmptySquad';
 import { SquadHeader } from '../components/SquadHeader';
 import { SquadRow } from '../components/SquadRow';
-import { useClubDate } from '../hooks/useClubDate';
 
 function SquadSkeleton() {
   return (

@@ -1,17 +1,11 @@
-import { addDays } from 'date-fns/addDays';
-
 import { findCheckIn } from '@/features/checkIns';
-import { parseLocalDate, toLocalDate } from '@/shared/utils/time';
+import { shiftDate } from '@/shared/utils/time';
 
 const RECENT_DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
-function shiftLocalDate(localDate, dayOffset) {
-  return toLocalDate(addDays(parseLocalDate(localDate), dayOffset));
-}
-
 function listRecentDays(today, checkIns, lastDate) {
   return RECENT_DAY_OFFSETS.map((dayOffset) => {
-    const localDate = shiftLocalDate(lastDate, dayOffset);
+    const localDate = shiftDate(lastDate, dayOffset);
     const day = findCheckIn([...today.recentDays, ...checkIns], localDate);
     return { localDate, status: day?.status ?? null, isPending: Boolean(day?.isPending) };
   });
@@ -20,7 +14,7 @@ function listRecentDays(today, checkIns, lastDate) {
 /** The server's streak holds on its own date, and on the next if it includes that date. */
 function getStreakCount(today, localDate) {
   const isCurrent =
-    today.localDate === localDate || today.checkIn?.localDate === shiftLocalDate(localDate, -1);
+    today.localDate === localDate || today.checkIn?.localDate === shiftDate(localDate, -1);
   return isCurrent ? today.streak.current : null;
 }
 

@@ -1,4 +1,4 @@
-import { toLocalDate } from '@/shared/utils/time';
+import { toLocalDate } from './time';
 
 /** Hermes rejects zones that the phone's zone data lacks; the device's date stands in for those. */
 function getDateInZone(instant, timeZone) {

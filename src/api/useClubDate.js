@@ -1,7 +1,7 @@
-import { useProfile } from '@/api/profile';
 import { useNow } from '@/shared/hooks/useNow';
+import { getClubDate } from '@/shared/utils/clubDate';
 
-import { getClubDate } from '../utils/clubDate';
+import { useProfile } from './profile';
 
 /**
  * `clubDate` is today in the club's time zone, and `isOutdated` says that the cached response of
