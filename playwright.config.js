@@ -21,6 +21,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
+    { name: 'bench', testDir: 'e2e/bench', workers: 1 },
     { name: 'gallery', testDir: 'e2e/gallery', use: { deviceScaleFactor: 2 } },
     {
       name: 'gallery-small-german',

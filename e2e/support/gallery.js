@@ -21,6 +21,13 @@ async function findSeriousAccessibilityViolations(page) {
     );
 }
 
+/** Charts measure their width first and draw in a later frame. */
+async function waitForIdleFrames(page) {
+  for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
 export const test = base.extend({
   language: ({ locale }, provide) => provide(locale.slice(0, 2)),
 
@@ -42,6 +49,7 @@ export const test = base.extend({
   /** `capture(page, name)` saves a PNG, and fails the test on a serious accessibility finding. */
   capture: ({}, provide, { project }) =>
     provide(async (page, name) => {
+      await waitForIdleFrames(page);
       await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${project.name}/${name}.png` });
       await expect.soft(page.getByText('[missing '), `${name}: translations`).toHaveCount(0);
       expect
