@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { useProfile, useRefreshProfile } from './profile';
 import { invalidateQueries, queryKeys } from './queryKeys';
@@ -33,18 +32,8 @@ export function useOwnMembershipMutation(mutationFn) {
   return useMutation({ mutationFn, onSuccess: useRefreshProfile() });
 }
 
-/**
- * The profile's `{ id, name, timezone }` of the caller's club. After the club is closed, a screen can
- * render with the new profile before its navigator unmounts it, and then gets the initial value.
- */
-export function useOwnClub() {
-  const club = useProfile().membership?.club;
-  const [initialClub] = useState(club);
-  return club ?? initialClub;
-}
-
 function useClubPath() {
-  return `/clubs/${useOwnClub().id}`;
+  return `/clubs/${useProfile().membership.club.id}`;
 }
 
 /** `data` is the {@link Club} that the caller manages. */

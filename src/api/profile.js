@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
 
 import { queryKeys } from './queryKeys';
 import { useHttp, useSession } from './session/SessionContext';
@@ -7,6 +8,12 @@ import { useHttp, useSession } from './session/SessionContext';
 
 const WAITING_POLL_INTERVAL_MS = 5000;
 const MEMBER_POLL_INTERVAL_MS = 60_000;
+
+/**
+ * RootNavigator provides the profile that it chose the screens by. A screen that read the cache
+ * itself could render with a newer profile, which lacks the membership or team that it needs.
+ */
+export const ProfileContext = createContext(undefined);
 
 function getAccessFingerprint({ membership, teams }) {
   const teamIds = teams.map((team) => team.id).sort();
@@ -45,6 +52,7 @@ export function usePolledProfileQuery() {
   });
 }
 
+/** The state of the profile request, for a sync notice. Read the data with `useProfile`. */
 export function useProfileQuery() {
   return useQuery({ ...useProfileOptions(), refetchOnMount: false });
 }
@@ -55,7 +63,7 @@ export function useProfileQuery() {
  * @returns {Profile}
  */
 export function useProfile() {
-  return useProfileQuery().data;
+  return useContext(ProfileContext);
 }
 
 /** Returns a function that refetches the profile, for writes that change the caller's membership. */

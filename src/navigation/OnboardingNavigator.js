@@ -4,7 +4,6 @@ import {
   JoinClubScreen,
   JoinOrCreateScreen,
   MembershipStatusScreen,
-  useJoinLink,
 } from '@/features/membership';
 import { ProfileScreen } from '@/features/settings';
 
@@ -13,7 +12,6 @@ import { Stack, stackScreenOptions } from './navigators';
 /** For a user without an active membership. A change of membership returns to the first screen. */
 export function OnboardingNavigator() {
   const { membership } = useProfile();
-  useJoinLink();
   return (
     <Stack.Navigator screenOptions={stackScreenOptions}>
       <Stack.Group navigationKey={`${membership?.id}:${membership?.state}`}>

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
-import { usePolledProfileQuery } from '@/api/profile';
+import { ProfileContext, usePolledProfileQuery, useProfile } from '@/api/profile';
 import { useSession } from '@/api/session/SessionContext';
 import {
   ChooseNameScreen,
@@ -10,6 +10,7 @@ import {
   PasswordOfferScreen,
   StartupScreen,
 } from '@/features/auth';
+import { useJoinLink } from '@/features/membership';
 import { Column } from '@/shared/components';
 import { useIncomingLink } from '@/shared/hooks/useIncomingLink';
 import { I18nProvider } from '@/shared/i18n';
@@ -24,6 +25,15 @@ import { StaffNavigator } from './StaffNavigator';
 function shouldOfferPassword(magicSignIn, profile) {
   const hadPassword = magicSignIn?.wasPasswordRevoked || profile.hasPassword;
   return Boolean(magicSignIn) && hadPassword && !profile.isCurrentPasswordRequired;
+}
+
+function MembershipNavigator() {
+  const { membership } = useProfile();
+  useJoinLink();
+  if (membership?.state !== 'active') {
+    return <OnboardingNavigator />;
+  }
+  return membership.role === 'athlete' ? <AthleteNavigator /> : <StaffNavigator />;
 }
 
 function CurrentNavigator({ profileQuery }) {
@@ -48,10 +58,7 @@ function CurrentNavigator({ profileQuery }) {
       />
     );
   }
-  if (profile.membership?.state !== 'active') {
-    return <OnboardingNavigator />;
-  }
-  return profile.membership.role === 'athlete' ? <AthleteNavigator /> : <StaffNavigator />;
+  return <MembershipNavigator />;
 }
 
 /** The session and the profile decide which screens exist; no screen navigates between roles. */
@@ -64,15 +71,17 @@ export function RootNavigator() {
   }, []);
 
   return (
-    <I18nProvider language={profileQuery.data?.locale}>
-      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-        <Column fill aria-hidden={Boolean(magicToken)}>
-          <CurrentNavigator profileQuery={profileQuery} />
-        </Column>
-        {magicToken && (
-          <MagicLinkScreen key={magicToken} token={magicToken} onClose={clearMagicToken} />
-        )}
-      </NavigationContainer>
-    </I18nProvider>
+    <ProfileContext value={profileQuery.data}>
+      <I18nProvider language={profileQuery.data?.locale}>
+        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+          <Column fill aria-hidden={Boolean(magicToken)}>
+            <CurrentNavigator profileQuery={profileQuery} />
+          </Column>
+          {magicToken && (
+            <MagicLinkScreen key={magicToken} token={magicToken} onClose={clearMagicToken} />
+          )}
+        </NavigationContainer>
+      </I18nProvider>
+    </ProfileContext>
   );
 }

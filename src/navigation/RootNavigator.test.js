@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../test/factories';
-import { advanceTime, getTabTitles, renderApp } from '../../test/renderApp';
+import { advanceTime, getTabTitles, renderApp, setOnline } from '../../test/renderApp';
 
 test.each([
   ['athlete', ['Today', 'Tasks', 'Progress', 'Metrics', 'Profile']],
@@ -40,4 +40,15 @@ test("the app speaks the profile's language", async () => {
   await renderApp({ profile: buildProfile({ role: 'manager', locale: 'de' }) });
 
   expect(getTabTitles()).toEqual(['Verein', 'Mitglieder', 'Teams', 'Profil']);
+});
+
+test('a screen that renders between a profile response and its notification does not crash', async () => {
+  const { api } = await renderApp({ profile: buildProfile({ state: 'pending' }) });
+  api.records.profile.membership = null;
+  // The poll's response reaches the cache, which notifies its observers only in a later timer.
+  await act(async () => jest.advanceTimersByTime(5000));
+
+  await setOnline(api, false);
+
+  expect(screen.getByRole('button', { name: 'Join with code' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
-import { useProfileQuery } from '@/api/profile';
+import { useProfile } from '@/api/profile';
 import { Button, Notice } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 
@@ -12,7 +12,7 @@ import { IconIllustration } from './IconIllustration';
 /** Anyone can send a magic link for their own account, so it never replaces a session unasked. */
 export function SwitchAccountPrompt({ onConfirm, onCancel }) {
   const { t } = useTranslation();
-  const email = useProfileQuery().data?.email;
+  const email = useProfile()?.email;
   const unsentWarning = useUnsentWarning();
   return (
     <HeroScreen

@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 
-import { useOwnClub } from '@/api/clubs';
+import { useProfile } from '@/api/profile';
 import { SyncNotice } from '@/features/sync';
 import { ListScreen, NavBar, PageTitle } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
@@ -10,7 +10,7 @@ import { useIsCoaching } from '../hooks/useManagerNavigation';
 /** The frame of Members and Teams: a large title as a tab, a back button as a pushed screen. */
 export function ManagerListScreen({ query, header, ...listProps }) {
   const { t } = useTranslation();
-  const club = useOwnClub();
+  const { club } = useProfile().membership;
   const isPushed = useIsCoaching();
   const title = t(`common.tabs.${useRoute().name}`);
 

@@ -1,7 +1,8 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet } from 'react-native';
 
-import { useClubQuery, useOwnClub } from '@/api/clubs';
+import { useClubQuery } from '@/api/clubs';
+import { useProfile } from '@/api/profile';
 import { SyncNotice } from '@/features/sync';
 import {
   Column,
@@ -31,7 +32,7 @@ function ClubSkeleton() {
 
 export function ClubScreen({ navigation }) {
   const { t } = useTranslation();
-  const { name } = useOwnClub();
+  const { name } = useProfile().membership.club;
   const isCoaching = useIsCoaching();
   const query = useClubQuery();
   const club = query.data;

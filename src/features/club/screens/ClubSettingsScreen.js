@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 
-import { useClubQuery, useOwnClub, useUpdateClub } from '@/api/clubs';
+import { useClubQuery, useUpdateClub } from '@/api/clubs';
+import { useProfile } from '@/api/profile';
 import {
   Button,
   DiscardGuard,
@@ -21,7 +22,7 @@ import { TimeZoneField } from '../components/TimeZoneField';
 export function ClubSettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const club = useOwnClub();
+  const { club } = useProfile().membership;
   const query = useClubQuery();
   const updateClub = useUpdateClub();
   const form = useForm({ defaultValues: { name: club.name, timezone: club.timezone } });

@@ -45,18 +45,19 @@ export function TeamDetailScreen({ navigation, route }) {
   const { teamId } = route.params;
   const { t } = useTranslation();
   const toast = useToast();
-  const { id: ownUserId } = useProfile();
+  const { id: ownUserId, teams: coachedTeams } = useProfile();
   const deleteTeam = useDeleteTeam(teamId);
   const query = useTeamQuery(teamId, { enabled: !deleteTeam.isPending && !deleteTeam.isSuccess });
   const team = query.data;
   const areRoutesCurrent = useTeamsRouteBelow();
+  const isDeleted = deleteTeam.isSuccess && !coachedTeams.some(({ id }) => id === teamId);
 
   // Deleting the manager's last team changes the routes below, which must happen before going back.
   useEffect(() => {
-    if (deleteTeam.isSuccess && areRoutesCurrent) {
+    if (isDeleted && areRoutesCurrent) {
       navigation.goBack();
     }
-  }, [deleteTeam.isSuccess, areRoutesCurrent, navigation]);
+  }, [isDeleted, areRoutesCurrent, navigation]);
 
   async function confirmDeletion() {
     await deleteTeam.mutateAsync();

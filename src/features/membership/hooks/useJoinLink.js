@@ -15,17 +15,19 @@ export function useJoinLink() {
   const navigation = useNavigation();
   const toast = useToast();
   const { joinCode, clearJoinCode } = useIncomingLink();
-  const hasPendingRequest = useProfile().membership?.state === 'pending';
+  const { membership } = useProfile();
 
   useEffect(() => {
     if (!joinCode) {
       return;
     }
     clearJoinCode();
-    if (hasPendingRequest) {
+    if (membership?.state === 'active') {
+      toast.showError(t('membership.status.alreadyMember', { club: membership.club.name }));
+    } else if (membership?.state === 'pending') {
       toast.showError(t('membership.status.cancelFirst'));
     } else {
       navigation.navigate('JoinClub', { code: joinCode });
     }
-  }, [joinCode, clearJoinCode, hasPendingRequest, navigation, toast, t]);
+  }, [joinCode, clearJoinCode, membership, navigation, toast, t]);
 }

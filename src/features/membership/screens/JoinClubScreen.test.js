@@ -102,6 +102,15 @@ test('a join link that launched the app opens the form with its code', async () 
   expect(screen.getByLabelText('Club code')).toHaveDisplayValue(JOIN_CODE);
 });
 
+test('a join link tells an active member that they already have a club', async () => {
+  const { adapters } = await renderApp({ profile: buildProfile({ role: 'manager' }) });
+
+  act(() => adapters.links.emitUrl(JOIN_URL));
+  await advanceTime();
+
+  expect(screen.getByText(/You’re already a member of River FC/)).toBeOnTheScreen();
+});
+
 test('a join link replaces the code in the open form', async () => {
   const { adapters } = await openJoinScreen();
   await fillField('Club code', 'AAAA');

@@ -1,4 +1,4 @@
-import { useProfileQuery } from '@/api/profile';
+import { useProfile, useProfileQuery } from '@/api/profile';
 import { HealthSyncSetting } from '@/features/metrics';
 import { ReminderSetting } from '@/features/reminders';
 import { SyncNotice } from '@/features/sync';
@@ -16,7 +16,7 @@ import { getActiveRole } from '../utils/activeRole';
 export function ProfileScreen() {
   const { t } = useTranslation();
   const query = useProfileQuery();
-  const profile = query.data;
+  const profile = useProfile();
   const role = getActiveRole(profile);
 
   return (
