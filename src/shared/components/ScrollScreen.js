@@ -11,6 +11,8 @@ export function ScrollScreen({ navBar, footer, onRefresh, children }) {
     <Screen navBar={navBar} footer={footer}>
       <ScrollView
         tabIndex={0}
+        // This also governs a Sheet among `children`, whose first tap would only hide the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={containerStyles.screenContent}
         refreshControl={refreshControl}
       >

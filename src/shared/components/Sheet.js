@@ -1,5 +1,5 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useTranslation } from '@/shared/i18n';
 import { colors, containerStyles, radii, sizes, spacing } from '@/shared/theme';
 
 import { AppText } from './AppText';
+import { SheetWindow } from './SheetWindow';
 
 const OPEN_DURATION_MS = 260;
 const OPEN_DISTANCE = 320;
@@ -39,43 +40,39 @@ export function Sheet({ title, footer, onClose, children }) {
   }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={onClose}
-            style={[styles.fill, { minHeight: insets.top + sizes.touchTarget }]}
-          />
-          <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, panelStyle]}>
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.header}>
-                <View style={styles.handle} />
-                <AppText variant="subheading" role="heading" numberOfLines={3}>
-                  {title}
-                </AppText>
-              </View>
-            </GestureDetector>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={containerStyles.screenContent}
-            >
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+    <SheetWindow title={title} onClose={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={[styles.fill, { minHeight: insets.top + sizes.touchTarget }]}
+        />
+        <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, panelStyle]}>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              <AppText variant="subheading" role="heading" numberOfLines={3}>
+                {title}
+              </AppText>
+            </View>
+          </GestureDetector>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={containerStyles.screenContent}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </SheetWindow>
   );
 }
 
