@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { radii, spacing, tones } from '@/shared/theme';
 
 import { AppText } from './AppText';
@@ -8,6 +9,7 @@ import { Column, Row } from './Layout';
 
 /** A banner. `children` go below the text; other props, such as `onPress`, go to its Card. */
 export function Notice({ icon: Icon, tone = 'neutral', title, message, children, ...cardProps }) {
+  useAnnouncement(cardProps.role === 'alert' ? title : null);
   return (
     <Card tone={tone} style={styles.notice} {...cardProps}>
       <Row gap="md">

@@ -1,12 +1,24 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, containerStyles, MAX_FONT_SCALE, spacing, textStyles } from '@/shared/theme';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import {
+  colors,
+  containerStyles,
+  MAX_FONT_SCALE,
+  spacing,
+  textStyles,
+  tones,
+} from '@/shared/theme';
 
 import { AppText } from './AppText';
 import { Row } from './Layout';
 
+// iOS makes the selection translucent by itself; Android paints it as given, behind light text.
+const SELECTION_COLOR = Platform.OS === 'android' ? tones.accent.border : colors.accent;
+
 export function FieldError({ message }) {
+  useAnnouncement(message);
   return (
     Boolean(message) && (
       <AppText variant="secondary" role="alert" color={colors.statusRed}>
@@ -47,10 +59,13 @@ export function TextField({
         {Icon && <Icon size={18} color={colors.foregroundMuted} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance="dark"
           placeholderTextColor={colors.foregroundMuted}
-          selectionColor={colors.accent}
+          selectionColor={SELECTION_COLOR}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
