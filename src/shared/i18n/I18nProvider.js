@@ -8,12 +8,12 @@ const I18nContext = createContext(null);
 /** `language` is the user's choice. Without one, the device's first supported language applies. */
 export function I18nProvider({ language, children }) {
   const deviceLocales = useLocales();
-  const [{ timeZone }] = useCalendars();
+  const [{ timeZone, uses24hourClock }] = useCalendars();
   const translator = useMemo(
-    () => createTranslator({ language, deviceLocales }),
+    () => createTranslator({ language, deviceLocales, uses24hourClock }),
     // A DateTimeFormat keeps the time zone in which it was constructed.
     // eslint-disable-next-line react-hooks/exhaustive-deps
-    [language, deviceLocales, timeZone],
+    [language, deviceLocales, uses24hourClock, timeZone],
   );
   return <I18nContext value={translator}>{children}</I18nContext>;
 }

@@ -1,20 +1,28 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { joinDetails } from '@/shared/utils/text';
 
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
+function is24HourLocale(languageTag) {
+  return !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12;
+}
+
 /**
  * Formats in the device's time zone. An `instant` is a Date or an ISO timestamp; pass a calendar
  * date through `parseLocalDate` first. Hermes lacks Intl.RelativeTimeFormat and Intl.ListFormat.
+ * `uses24hourClock` is the phone's setting; without one, `languageTag` decides.
  */
-export function createFormatters(t, languageTag) {
+export function createFormatters(t, languageTag, uses24hourClock) {
   function createDateFormatter(options) {
     const format = new Intl.DateTimeFormat(languageTag, options);
     return (instant) => format.format(new Date(instant));
   }
 
-  const formatTime = createDateFormatter({ timeStyle: 'short' });
+  // Hermes's Intl ignores the phone's setting, and its `timeStyle` differs between platforms.
+  const timePattern = (uses24hourClock ?? is24HourLocale(languageTag)) ? 'HH:mm' : 'h:mm a';
+  const formatTime = (instant) => lightFormat(new Date(instant), timePattern);
   const formatWeekday = createDateFormatter({ weekday: 'short' });
   const formatDayAndMonth = createDateFormatter({ day: 'numeric', month: 'short' });
   const formatFullDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });

@@ -24,6 +24,20 @@ test("times follow the device's region", () => {
   expect(formatTime('2027-03-08T17:00:00Z')).toMatch(/^6:00\sPM$/);
 });
 
+test.each([
+  [true, 'en-US', '00:30'],
+  [false, 'en-GB', '12:30 AM'],
+])(
+  'the 24-hour setting %p overrides the region %s',
+  (uses24hourClock, languageTag, expectedText) => {
+    const deviceLocales = [{ languageCode: 'en', languageTag }];
+
+    const { formatTime } = createTranslator({ deviceLocales, uses24hourClock });
+
+    expect(formatTime('2027-03-07T23:30:00Z')).toBe(expectedText);
+  },
+);
+
 test('numbers follow the chosen language', () => {
   expect(createTestTranslator('de').formatNumber(48.5)).toBe('48,5');
 });

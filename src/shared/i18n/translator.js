@@ -22,7 +22,7 @@ function findLanguageTag(language, deviceLocales) {
   );
 }
 
-export function createTranslator({ language: chosenLanguage, deviceLocales }) {
+export function createTranslator({ language: chosenLanguage, deviceLocales, uses24hourClock }) {
   const language = chosenLanguage ?? findDeviceLanguage(deviceLocales);
   const t = (key, options) => i18n.t(key, { ...options, locale: language });
 
@@ -36,6 +36,6 @@ export function createTranslator({ language: chosenLanguage, deviceLocales }) {
     t,
     language,
     describeError,
-    ...createFormatters(t, findLanguageTag(language, deviceLocales)),
+    ...createFormatters(t, findLanguageTag(language, deviceLocales), uses24hourClock),
   };
 }
