@@ -11,9 +11,13 @@ export function observeDeviceState() {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state === 'active');
+      // iOS reports no network change that happens while the app is in the background.
+      if (state === 'active') {
+        NetInfo.refresh();
+      }
+    });
     return () => subscription.remove();
   });
 }

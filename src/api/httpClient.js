@@ -2,12 +2,17 @@ import { create as createAxios } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+/** React Native on Android reports an expired timeout as a network error. */
+function hasTimedOut({ code, config }) {
+  return code === 'ETIMEDOUT' || Date.now() - config?.startedAt >= REQUEST_TIMEOUT_MS;
+}
+
 /** A failed request. `status` is undefined when no response arrived. */
 class ApiError extends Error {
   constructor(axiosError) {
     super(axiosError.message, { cause: axiosError });
     const { response } = axiosError;
-    const transportCode = axiosError.code === 'ETIMEDOUT' ? 'TIMEOUT' : 'NETWORK_ERROR';
+    const transportCode = hasTimedOut(axiosError) ? 'TIMEOUT' : 'NETWORK_ERROR';
     this.status = response?.status;
     // A proxy in front of the server answers without the API's error body.
     this.code = response ? (response.data?.code ?? 'INTERNAL_ERROR') : transportCode;
@@ -29,6 +34,7 @@ export function createHttpClient({ apiUrl, token, onError }) {
     // The server refuses reserved characters that axios would leave unescaped in a query.
     paramsSerializer: { encode: encodeURIComponent },
   });
+  http.interceptors.request.use((config) => ({ ...config, startedAt: Date.now() }));
   http.interceptors.response.use(
     (response) => response.data,
     (axiosError) => {

@@ -56,6 +56,17 @@ test.each([
   await expect(request).rejects.toMatchObject({ code: expectedCode });
 });
 
+test("Android's network error after 15 seconds rejects with TIMEOUT", async () => {
+  stubTransport(async (config) => {
+    jest.advanceTimersByTime(15_000);
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  });
+
+  const request = createHttpClient({ apiUrl: API_URL }).get('/me');
+
+  await expect(request).rejects.toMatchObject({ code: 'TIMEOUT' });
+});
+
 test("a refusal rejects with the server's code and field errors", async () => {
   const data = { code: 'VALIDATION_FAILED', fieldErrors: { email: 'INVALID' } };
   stubFailure(AxiosError.ERR_BAD_REQUEST, { status: 400, data });

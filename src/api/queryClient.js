@@ -10,6 +10,11 @@ function dropInaccessibleData(error, query) {
   }
 }
 
+/** After the clock was set back, data from the "future" would count as fresh until that time. */
+function getRefetchMode(query) {
+  return query.state.dataUpdatedAt > Date.now() ? 'always' : true;
+}
+
 export function createQueryClient() {
   return new QueryClient({
     queryCache: new QueryCache({ onError: dropInaccessibleData }),
@@ -18,7 +23,9 @@ export function createQueryClient() {
         // Offline, a request fails at once instead of pausing, so that screens can say so.
         networkMode: 'always',
         retry: false,
-        refetchOnReconnect: true,
+        refetchOnMount: getRefetchMode,
+        refetchOnReconnect: getRefetchMode,
+        refetchOnWindowFocus: getRefetchMode,
         staleTime: STALE_TIME_MS,
         // A collected query would also leave the persisted cache, which has its own limits.
         gcTime: Infinity,
