@@ -8,6 +8,12 @@ import { colors } from '@/shared/theme';
 
 function AndroidPicker({ mode, value, minimumDate, maximumDate, onConfirm, onClose }) {
   const openDialogs = useEffectEvent(() => {
+    // A picker that stays mounted without a dialog could not be opened again.
+    function handleError(error) {
+      console.warn(error);
+      onClose();
+    }
+
     function openDialog(dialogMode, dialogValue, onPick) {
       DateTimePickerAndroid.open({
         mode: dialogMode,
@@ -16,6 +22,7 @@ function AndroidPicker({ mode, value, minimumDate, maximumDate, onConfirm, onClo
         maximumDate,
         onValueChange: (_event, date) => onPick(date),
         onDismiss: onClose,
+        onError: handleError,
       });
     }
 
