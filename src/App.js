@@ -33,15 +33,16 @@ export function App({ apiUrl, adapters }) {
         <KeyboardProvider>
           <AdaptersContext value={adapters}>
             <I18nProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
-                <ToastProvider>
-                  <IncomingLinkProvider>
+              {/* Outside the boundary, because a remount would open the launch link again. */}
+              <IncomingLinkProvider>
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <ToastProvider>
                     <SessionProvider apiUrl={apiUrl}>
                       <RootNavigator />
                     </SessionProvider>
-                  </IncomingLinkProvider>
-                </ToastProvider>
-              </ErrorBoundary>
+                  </ToastProvider>
+                </ErrorBoundary>
+              </IncomingLinkProvider>
             </I18nProvider>
           </AdaptersContext>
         </KeyboardProvider>
