@@ -114,7 +114,7 @@ schemas:
           submittedAt: { $ref: ./common.yaml#/schemas/Timestamp }
   Today:
     type: object
-    required: [localDate, checkIn, streak, recentDays, tasks, nudges, latestMetrics]
+    required: [localDate, checkIn, streak, recentDays, tasks, latestMetrics]
     properties:
       localDate: { $ref: ./common.yaml#/schemas/LocalDate }
       checkIn:
@@ -135,16 +135,6 @@ schemas:
         type: array
         description: The open tasks, as the first page of the open list. Each carries its nudge.
         items: { $ref: ./task-assignments.yaml#/schemas/TaskAssignment }
-      nudges:
-        type: array
-        items:
-          type: object
-          required: [assignmentId, title, coachName, sentAt]
-          properties:
-            assignmentId: { $ref: ./common.yaml#/schemas/Uuid }
-            title: { type: string }
-            coachName: { type: string, nullable: true }
-            sentAt: { $ref: ./common.yaml#/schemas/Timestamp }
       latestMetrics:
         type: array
         items: { $ref: ./metrics.yaml#/schemas/HealthMetric }

@@ -32,9 +32,6 @@ export const checkInHandlers = {
       streak: records.streak ?? { current: 0, best: 0 },
       recentDays: listRecentDays(records),
       tasks,
-      nudges: tasks
-        .filter((task) => task.nudge)
-        .map(({ id, title, nudge }) => ({ assignmentId: id, title, ...nudge })),
       latestMetrics: listLatestMetrics(records),
     };
   },

@@ -9,14 +9,6 @@ function listRecentDays(checkInsByDate, lastDate) {
   });
 }
 
-/** Returns the nudges of `tasks`, newest first. */
-function listNudges(tasks) {
-  return tasks
-    .filter((task) => task.nudge)
-    .map(({ id, title, nudge }) => ({ assignmentId: id, title, ...nudge }))
-    .sort((first, second) => new Date(second.sentAt) - new Date(first.sentAt));
-}
-
 export function addTodayRoutes(router, { pool, clock }) {
   router.get('/me/today', async ({ caller, query }, response) => {
     requireAthlete(caller);
@@ -34,7 +26,6 @@ export function addTodayRoutes(router, { pool, clock }) {
       streak,
       recentDays: listRecentDays(checkInsByDate, localDate),
       tasks,
-      nudges: listNudges(tasks),
       latestMetrics,
     });
   });

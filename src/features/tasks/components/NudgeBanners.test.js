@@ -28,3 +28,14 @@ test('the banner goes once the task is done, offline too', async () => {
 
   expect(screen.queryByText(BANNER_TITLE)).not.toBeOnTheScreen();
 });
+
+test('banners are listed newest first', async () => {
+  const assignments = [
+    buildAssignment({ nudge: { coachName: 'Theo', sentAt: '2027-03-08T07:00:00.000Z' } }),
+    buildAssignment({ nudge: { coachName: 'Dana', sentAt: '2027-03-08T08:00:00.000Z' } }),
+  ];
+
+  await renderApp({ profile: buildProfile(), assignments });
+
+  expect(screen.getAllByText(/sent a reminder/)[0]).toHaveTextContent('Dana sent a reminder');
+});
