@@ -12,9 +12,12 @@ export const queryKeys = {
   compliance: ['compliance'],
   taskAssignments: ['taskAssignments'],
   today: ['today'],
+  // Apart from `today`, so that a sent check-in shows even when Today has never loaded.
+  latestCheckIn: ['latestCheckIn'],
   squad: ['squad'],
   trends: ['trends'],
   metrics: ['metrics'],
+  notificationPermission: ['notificationPermission'],
 };
 
 /** Marks the queries under `keys` stale and refetches those on screen. */

@@ -16,7 +16,7 @@ function isFromEarlierDate({ state }) {
  * `data` is a Today. The key holds no date, so that yesterday's response is still there offline.
  * The response also fills the caches of the open tasks and of the latest check-in.
  */
-export function useTodayQuery() {
+export function useTodayQuery(options) {
   const http = useHttp();
   return useScreenQuery({
     queryKey: queryKeys.today,
@@ -31,5 +31,6 @@ export function useTodayQuery() {
     },
     // The server's midnight can come later than the phone's, so one refetch is not enough.
     refetchInterval: (query) => isFromEarlierDate(query) && LIVE_POLL_INTERVAL_MS,
+    ...options,
   });
 }

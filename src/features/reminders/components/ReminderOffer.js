@@ -1,5 +1,5 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import { StyleSheet } from 'react-native';
 
 import { Button, Notice, Row, TextButton } from '@/shared/components';
@@ -22,7 +22,7 @@ export function ReminderOffer() {
   const textKey = isDenied ? 'reminders.denied' : 'reminders.offer';
   return (
     <Notice
-      icon={isDenied ? BellOff : BellRing}
+      icon={isDenied ? BellOff : AlarmClock}
       title={t(`${textKey}.title`)}
       message={t(`${textKey}.message`, { time: formatTime(reminderDate) })}
     >

@@ -20,7 +20,8 @@ function useReminderTaps() {
     if (type === 'checkIn') {
       navigation.navigate('CheckIn');
     } else if (type === 'task') {
-      navigation.navigate('TaskDetail', { assignmentId });
+      // `navigate` would replace an open task, and lose the comment typed there.
+      navigation.push('TaskDetail', { assignmentId });
     }
   });
   useEffect(() => {

@@ -5,7 +5,14 @@ import { getSlider, submitCheckIn } from '../../../../test/checkInForm';
 import { buildAssignment, buildProfile } from '../../../../test/factories';
 import { createFakeNotifications } from '../../../../test/fakeNotifications';
 import { returnToForeground } from '../../../../test/foreground';
-import { advanceTime, pressButton, renderApp, setOnline } from '../../../../test/renderApp';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+  setOnline,
+} from '../../../../test/renderApp';
 
 const TODAY_IDENTIFIER = 'check-in-2027-03-08';
 const DEADLINE = '2027-03-09T17:00:00.000Z';
@@ -78,6 +85,29 @@ test('a task that has left the open list loses its reminder', async () => {
   expect(listIdentifiers()).not.toContain(`task-${assignment.id}`);
 });
 
+test('a withdrawn task loses its reminder while another tab is shown', async () => {
+  const assignment = buildAssignment({ deadline: DEADLINE });
+  const { api, listIdentifiers } = await renderWithReminders({ assignments: [assignment] });
+  await openTab('Profile');
+  api.records.assignments = [];
+  await advanceTime(10_000);
+
+  await returnToForeground();
+
+  expect(listIdentifiers()).not.toContain(`task-${assignment.id}`);
+});
+
+test('a change of teams does not restore the reminder of a day with a check-in', async () => {
+  const { api, listIdentifiers } = await renderWithReminders({ checkIns: [buildCheckIn()] });
+  await openTab('Profile');
+  api.records.profile.teams = [];
+
+  await advanceTime(61_000);
+  await advanceTime();
+
+  expect(listIdentifiers()[0]).toBe('check-in-2027-03-09');
+});
+
 test('returning to the foreground extends the series of check-in reminders', async () => {
   const { listIdentifiers } = await renderWithReminders();
   jest.setSystemTime(new Date('2027-03-18T09:00:00Z'));
@@ -101,6 +131,19 @@ test('a tap on a task reminder opens that task', async () => {
   await advanceTime();
 
   expect(await screen.findByText('Kneel in a lunge.')).toBeOnTheScreen();
+});
+
+test('a tap on a task reminder keeps the comment typed for another task', async () => {
+  const assignments = ['Foam roll', 'Calf raises'].map((title) => buildAssignment({ title }));
+  const { notifications } = await renderWithReminders({ assignments });
+  await pressButton(/Foam roll/);
+  await fillField('Comment (optional)', 'Tight calf');
+
+  act(() => notifications.emitTap({ type: 'task', assignmentId: assignments[1].id }));
+  await advanceTime();
+  await pressButton('Back');
+
+  expect(screen.getByDisplayValue('Tight calf')).toBeOnTheScreen();
 });
 
 test('the end of the session cancels every reminder', async () => {

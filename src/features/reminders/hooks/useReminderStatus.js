@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useProfile } from '@/api/profile';
+import { queryKeys } from '@/api/queryKeys';
 import { useAdapters } from '@/shared/hooks/useAdapters';
 
 /**
@@ -11,7 +12,7 @@ export function useReminderStatus() {
   const { notifications } = useAdapters();
   const { reminderTime } = useProfile();
   const { data: hasPermission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
+    queryKey: queryKeys.notificationPermission,
     queryFn: () => notifications.hasPermission(),
     staleTime: 0,
   });

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useCachedCheckInDate } from '@/api/checkIns';
 import { queryKeys } from '@/api/queryKeys';
 import { useCachedOpenAssignments } from '@/api/taskAssignments';
+import { useTodayQuery } from '@/api/today';
 import { useToast } from '@/shared/components';
 import { useAdapters } from '@/shared/hooks/useAdapters';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
@@ -23,6 +24,8 @@ export function useScheduledReminders() {
   const toast = useToast();
   const queryClient = useQueryClient();
   const { reminderTime, isLoaded, isOn } = useReminderStatus();
+  // Refreshes the two caches below on every tab, not only while Today is shown.
+  useTodayQuery({ enabled: isOn });
   const checkInDate = useCachedCheckInDate();
   const assignments = useCachedOpenAssignments();
 
