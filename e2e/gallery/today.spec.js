@@ -64,6 +64,21 @@ test('a check-in made offline', async ({ signIn, openApp, server, t, capture }) 
   await capture(page, 'check-in-past-midnight');
 });
 
+test('a check-in during a server outage', async ({ signIn, openApp, server, t, capture }) => {
+  const page = await openApp(await signIn('athlete@fettle.test'));
+  await page.route('**/check-ins', (route) => route.abort());
+  await pressButton(page, t('today.due.action'));
+  await tapRatings(page, [3, 3, 3, 3, 3, 3]);
+  await saveCheckIn(page, t);
+  await expect(getVisibleText(page, t('sync.delayed.hint'))).toBeVisible();
+  await capture(page, 'today-server-outage');
+
+  await page.unroute('**/check-ins');
+  await server.clock.jumpToNextPoll();
+  await expect(getVisibleText(page, t('today.done.headline.amber'))).toBeVisible();
+  await capture(page, 'today-amber');
+});
+
 test('Today without data or a team', async ({ signIn, openApp, server, t, capture }) => {
   const athlete = await signIn('athlete@fettle.test');
   await server.pool.query('DELETE FROM team_members WHERE user_id = $1', [athlete.id]);

@@ -7,19 +7,16 @@ import { queryKeys } from './queryKeys';
 
 /** @typedef {import('./schema').components['schemas']['CheckIn']} CheckIn */
 
-// Apart from Today's response, so that a sent check-in shows even when Today has never loaded.
-const LATEST_CHECK_IN_KEY = ['latestCheckIn'];
-
 /** @param {CheckIn} checkIn */
 export function storeLatestCheckIn(queryClient, checkIn) {
-  queryClient.setQueryData(LATEST_CHECK_IN_KEY, checkIn);
+  queryClient.setQueryData(queryKeys.latestCheckIn, checkIn);
 }
 
 export const checkInOperationTypes = {
   submitCheckIn: {
     createRequest: (payload) => ({ path: '/check-ins', body: payload }),
     storeResponse(queryClient, checkIn) {
-      const cachedCheckIn = queryClient.getQueryData(LATEST_CHECK_IN_KEY);
+      const cachedCheckIn = queryClient.getQueryData(queryKeys.latestCheckIn);
       if (!cachedCheckIn || cachedCheckIn.localDate <= checkIn.localDate) {
         storeLatestCheckIn(queryClient, checkIn);
       }
@@ -28,11 +25,35 @@ export const checkInOperationTypes = {
   },
 };
 
-/** Returns a function that queues `{ ...answers, note }` as the check-in of the current date. */
+function listUnsentCheckIns(operations) {
+  return operations
+    .filter(({ type }) => type === 'submitCheckIn')
+    .map(({ operationId, payload, occurredAt }) => ({
+      ...payload,
+      operationId,
+      localDate: toLocalDate(occurredAt),
+    }));
+}
+
+/** The check-ins in the "Not sent" list, oldest first, with their answers and their date. */
+export function useRefusedCheckIns() {
+  return listUnsentCheckIns(useOperations().refusedOperations);
+}
+
+/**
+ * Returns a function that queues `{ ...answers, note }` as the check-in of the current date. It
+ * replaces the refused check-ins of that date, which the server would now ignore as older.
+ */
 export function useSubmitCheckIn() {
   const queue = useOperationQueue();
-  return (values) =>
-    queue.enqueueOperation('submitCheckIn', { ...values, tz: getDeviceTimeZone() });
+  const refusedCheckIns = useRefusedCheckIns();
+  return (values) => {
+    const replacedIds = refusedCheckIns
+      .filter(({ localDate }) => localDate === toLocalDate(new Date()))
+      .map(({ operationId }) => operationId);
+    const payload = { ...values, tz: getDeviceTimeZone() };
+    return queue.enqueueOperation('submitCheckIn', payload, replacedIds);
+  };
 }
 
 /**
@@ -40,14 +61,12 @@ export function useSubmitCheckIn() {
  * oldest first. Those have `isPending`, their answers and their date, but no score or status.
  */
 export function useCachedCheckIns() {
-  const { data: sentCheckIn } = useQuery({ queryKey: LATEST_CHECK_IN_KEY, queryFn: skipToken });
-  const pendingCheckIns = useOperations()
-    .pendingOperations.filter(({ type }) => type === 'submitCheckIn')
-    .map(({ payload, occurredAt }) => ({
-      ...payload,
-      localDate: toLocalDate(occurredAt),
-      isPending: true,
-    }));
+  const { data: sentCheckIn } = useQuery({ queryKey: queryKeys.latestCheckIn, queryFn: skipToken });
+  const { pendingOperations } = useOperations();
+  const pendingCheckIns = listUnsentCheckIns(pendingOperations).map((checkIn) => ({
+    ...checkIn,
+    isPending: true,
+  }));
   return sentCheckIn ? [sentCheckIn, ...pendingCheckIns] : pendingCheckIns;
 }
 

@@ -16,6 +16,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
  * @property {object} payload
  * @property {string} occurredAt
  * @property {string | null} errorCode Set when the server refused it; it then waits for the user.
+ * @property {boolean} [isDelayed] Set once an attempt has failed although the device was online.
  */
 
 /** An error without `code` is a fault of the app, which no automatic retry can fix. */
@@ -23,8 +24,11 @@ function shouldRetry(error) {
   return error.code !== undefined && (isTransientError(error) || error.status === 401);
 }
 
-/** Sends the operations of `store` in order, one at a time, through `sendOperation`. */
-export function createOperationQueue({ store, sendOperation }) {
+/**
+ * Sends the operations of `store` in order, one at a time, through `sendOperation`. `saveCache`
+ * writes the query cache to storage.
+ */
+export function createOperationQueue({ store, sendOperation, saveCache }) {
   let isStarted = false;
   let isSending = false;
   let failureCount = 0;
@@ -39,10 +43,10 @@ export function createOperationQueue({ store, sendOperation }) {
     }
   }
 
-  function setErrorCode(operationId, errorCode) {
+  function patchOperation(operationId, changes) {
     return updateOperations((operations) =>
       operations.map((operation) =>
-        operation.operationId === operationId ? { ...operation, errorCode } : operation,
+        operation.operationId === operationId ? { ...operation, ...changes } : operation,
       ),
     );
   }
@@ -58,11 +62,19 @@ export function createOperationQueue({ store, sendOperation }) {
     try {
       await sendOperation(operation);
     } catch (error) {
-      if (shouldRetry(error)) {
-        throw error;
+      if (!shouldRetry(error)) {
+        await patchOperation(operation.operationId, { errorCode: error.code ?? 'INTERNAL_ERROR' });
+        return;
       }
-      await setErrorCode(operation.operationId, error.code ?? 'INTERNAL_ERROR');
-      return;
+      if (onlineManager.isOnline() && !operation.isDelayed) {
+        await patchOperation(operation.operationId, { isDelayed: true });
+      }
+      throw error;
+    }
+    // The response is stored before the operation is removed, so that a restart finds one of them.
+    // After a sign-out, the removed cache must not be written again.
+    if (isStarted) {
+      await saveCache();
     }
     await removeOperation(operation.operationId);
   }
@@ -109,16 +121,22 @@ export function createOperationQueue({ store, sendOperation }) {
     sendPending,
     discardOperation: removeOperation,
 
-    /** Resolves once the operation is stored, without waiting for the server. */
-    async enqueueOperation(type, payload) {
+    /**
+     * Resolves once the operation is stored, without waiting for the server. The same write removes
+     * the operations whose ids are in `replacedIds`.
+     */
+    async enqueueOperation(type, payload, replacedIds = []) {
       const occurredAt = new Date().toISOString();
       const operation = { operationId: generateId(), type, payload, occurredAt, errorCode: null };
-      await updateOperations((operations) => [...operations, operation]);
+      await updateOperations((operations) => [
+        ...operations.filter(({ operationId }) => !replacedIds.includes(operationId)),
+        operation,
+      ]);
       sendPending();
     },
 
     async retryOperation(operationId) {
-      await setErrorCode(operationId, null);
+      await patchOperation(operationId, { errorCode: null });
       sendPending();
     },
 

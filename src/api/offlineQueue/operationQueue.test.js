@@ -13,9 +13,9 @@ const stopFunctions = [];
 
 afterEach(() => stopFunctions.splice(0).forEach((stopSending) => stopSending()));
 
-async function startQueue(sendOperation) {
+async function startQueue(sendOperation, saveCache = jest.fn()) {
   const store = await openObservableStore(STORAGE_KEY, []);
-  const queue = createOperationQueue({ store, sendOperation });
+  const queue = createOperationQueue({ store, sendOperation, saveCache });
   const stopSending = queue.startSending();
   stopFunctions.push(stopSending);
   return { ...queue, stopSending };
@@ -95,6 +95,26 @@ describe('storage', () => {
 
     await expect(enqueueTitles(queue, 'first')).rejects.toMatchObject({ code: 'STORAGE_FAILED' });
     expect(sendOperation).not.toHaveBeenCalled();
+  });
+
+  test('an acknowledged operation stays until the cache is saved', async () => {
+    const queue = await startQueue(jest.fn(), () => new Promise(() => {}));
+
+    await enqueueTitles(queue, 'first');
+
+    expect(queue.getOperations()).toHaveLength(1);
+  });
+
+  test('a response that arrives after the queue has stopped does not save the cache', async () => {
+    const saveCache = jest.fn();
+    const sendOperation = () => new Promise((resolve) => setTimeout(resolve, 1000));
+    const queue = await startQueue(sendOperation, saveCache);
+    await enqueueTitles(queue, 'first');
+
+    queue.stopSending();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(saveCache).not.toHaveBeenCalled();
   });
 
   test('an acknowledged operation that cannot be removed is replayed with the same id', async () => {

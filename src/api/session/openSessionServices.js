@@ -1,5 +1,6 @@
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
@@ -49,6 +50,8 @@ export async function openSessionServices({
   const operationQueue = createOperationQueue({
     store: operationStore,
     sendOperation: (operation) => sendOperation({ http, queryClient }, operation),
+    // A new persister writes at once, whereas the subscribed one is throttled to one write a second.
+    saveCache: () => persistQueryClientSave({ ...createPersistOptions(userId), queryClient }),
   });
 
   return {

@@ -98,6 +98,22 @@ describe('pending operations', () => {
     ]);
   });
 
+  test('a completion, its undo and a second completion end as the second completion', async () => {
+    const assignment = buildAssignment();
+    const { api } = await renderTaskList({ assignments: [assignment] });
+    await setOnline(api, false);
+    await openTask(assignment);
+    await pressButton('Mark done');
+    await undoTask();
+    await advanceTime(60_000);
+    await pressButton('Mark done');
+
+    await setOnline(api, true);
+
+    expect(screen.getByText('Done today 10:01')).toBeOnTheScreen();
+    expect(screen.queryByText('Pending sync')).toBeNull();
+  });
+
   test('a replay keeps the id and time of the operation and gets a new sentAt', async () => {
     const { api } = await renderWithFailingCompletion(503, 'INTERNAL_ERROR');
 
@@ -134,7 +150,48 @@ describe('pending operations', () => {
   });
 });
 
+describe('a server outage while the device is online', () => {
+  const NOTICE_TITLE = '1 entry is waiting to be sent';
+
+  test('a notice counts the pending operations', async () => {
+    await renderWithFailingCompletion(503, 'INTERNAL_ERROR');
+
+    expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+  });
+
+  test('a tap on the notice sends them at once', async () => {
+    const { assignment, restoreRoute } = await renderWithFailingCompletion(503, 'INTERNAL_ERROR');
+    restoreRoute();
+
+    await pressButton(NOTICE_TITLE);
+
+    expect(assignment.state).toBe('done');
+  });
+
+  test('a slow response after a reconnect is not reported as an outage', async () => {
+    const { api } = await renderWithQueuedCompletion();
+    api.handlers.completeAssignment = () => new Promise(() => {});
+
+    await setOnline(api, true);
+
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
+});
+
 describe('restart and change of user', () => {
+  test('a task stays done when the app is killed right after the response and restarts offline', async () => {
+    const assignment = buildAssignment();
+    const { api } = await renderTaskList({ assignments: [assignment] });
+    await advanceTime(2000);
+    await markTaskDone(assignment);
+    screen.unmount();
+    api.isReachable = false;
+
+    await renderTaskList({ api });
+
+    expect(screen.getByText('All caught up')).toBeOnTheScreen();
+  });
+
   test('operations queued when the app is killed are sent after a restart', async () => {
     const { api, assignment } = await renderWithQueuedCompletion();
     await killApp();

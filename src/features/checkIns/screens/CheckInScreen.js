@@ -2,7 +2,7 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useCachedCheckIns, useSubmitCheckIn } from '@/api/checkIns';
+import { useCachedCheckIns, useRefusedCheckIns, useSubmitCheckIn } from '@/api/checkIns';
 import {
   AppText,
   Button,
@@ -36,9 +36,8 @@ export function CheckInScreen({ navigation, route }) {
   const submitCheckIn = useSubmitCheckIn();
   const now = useNow();
   const [openedDate] = useState(route.params?.localDate ?? toLocalDate(now));
-  const form = useForm({
-    defaultValues: toFormValues(findCheckIn(useCachedCheckIns(), openedDate)),
-  });
+  const knownCheckIns = [...useCachedCheckIns(), ...useRefusedCheckIns()];
+  const form = useForm({ defaultValues: toFormValues(findCheckIn(knownCheckIns, openedDate)) });
   const answers = useWatch({ control: form.control, name: CHECK_IN_ITEMS });
   const missingCount = answers.filter((answer) => answer === null).length;
 

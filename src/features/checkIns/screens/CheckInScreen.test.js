@@ -126,7 +126,7 @@ test('a check-in that cannot be stored stays in the form, with an error', async 
   await pressButton('Save check-in');
 
   expect(screen.getByText('6 of 6')).toBeOnTheScreen();
-  expect(screen.getByText(/went wrong/)).toBeOnTheScreen();
+  expect(screen.getByText(/Couldn’t save this on your phone/)).toBeOnTheScreen();
 });
 
 describe('a form that is open at midnight', () => {

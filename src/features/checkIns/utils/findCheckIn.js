@@ -1,4 +1,4 @@
-/** Returns the check-in that counts for `localDate`: the last one of `useCachedCheckIns`, if any. */
+/** Returns the last of `checkIns` that has `localDate`, since a later one edits an earlier one. */
 export function findCheckIn(checkIns, localDate) {
   return checkIns.filter((checkIn) => checkIn.localDate === localDate).at(-1);
 }

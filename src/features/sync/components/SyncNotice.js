@@ -13,25 +13,19 @@ import { toLocalDate } from '@/shared/utils/time';
 
 import { PendingSyncBadge } from './PendingSyncBadge';
 
-function StaleDataNotice({ query, isOnline, pendingCount }) {
+function StaleDataNotice({ query, isOnline, pendingCount, onRetry }) {
   const { t, formatTime, formatDayAndTime } = useTranslation();
-  const queue = useOperationQueue();
   const now = useNow();
   const isFromToday = toLocalDate(query.dataUpdatedAt) === toLocalDate(now);
   const time = isFromToday
     ? formatTime(query.dataUpdatedAt)
     : formatDayAndTime(query.dataUpdatedAt, now);
 
-  function retrySync() {
-    queue.sendPending();
-    query.refetch();
-  }
-
   return (
     <Notice
       icon={isOnline ? CloudOff : WifiOff}
       title={t(isOnline ? 'sync.refreshFailed' : 'sync.offline')}
-      onPress={retrySync}
+      onPress={onRetry}
     >
       <Row wrap gap="xs" style={styles.details}>
         <AppText variant="secondary">{t('sync.lastUpdated', { time })}</AppText>
@@ -43,14 +37,21 @@ function StaleDataNotice({ query, isOnline, pendingCount }) {
 
 /**
  * Goes at the top of every screen that reads `query`. It says when the data on screen could not be
- * refreshed, and leads to operations that the server refused.
+ * refreshed or an operation could not be sent, and leads to operations that the server refused.
  */
 export function SyncNotice({ query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const queue = useOperationQueue();
   const { pendingOperations, refusedOperations } = useOperations();
   const isStale = query.data !== undefined && (!isOnline || query.isError);
+  const isSendingDelayed = pendingOperations.some(({ isDelayed }) => isDelayed);
+
+  function retrySync() {
+    queue.sendPending();
+    query.refetch();
+  }
 
   return (
     <>
@@ -59,6 +60,15 @@ export function SyncNotice({ query }) {
           query={query}
           isOnline={isOnline}
           pendingCount={pendingOperations.length}
+          onRetry={retrySync}
+        />
+      )}
+      {!isStale && isSendingDelayed && (
+        <Notice
+          icon={CloudOff}
+          title={t('sync.delayed.title', { count: pendingOperations.length })}
+          message={t('sync.delayed.hint')}
+          onPress={retrySync}
         />
       )}
       {refusedOperations.length > 0 && (

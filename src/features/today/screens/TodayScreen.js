@@ -1,5 +1,6 @@
 import Shirt from 'lucide-react-native/icons/shirt';
 
+import { useOperationQueue } from '@/api/offlineQueue/useOperations';
 import { useProfile } from '@/api/profile';
 import { StreakBadge } from '@/features/checkIns';
 import { LatestMetricTiles, useHealthSync } from '@/features/metrics';
@@ -31,6 +32,7 @@ function NoTeamNotice() {
 export function TodayScreen() {
   const { t, formatLongDate } = useTranslation();
   const { displayName, teams } = useProfile();
+  const queue = useOperationQueue();
   const healthSync = useHealthSync();
   const now = useNow();
   const { query, localDate, checkIn, recentDays, streakCount } = useToday(now);
@@ -38,6 +40,7 @@ export function TodayScreen() {
   const isCardVisible = !query.isPending || checkIn !== undefined;
 
   function refreshToday() {
+    queue.sendPending();
     healthSync.syncNow();
     return query.refetch();
   }

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { buildCheckIn } from '../../../../test/checkInFactories';
-import { submitCheckIn } from '../../../../test/checkInForm';
+import { getSlider, submitCheckIn } from '../../../../test/checkInForm';
 import { buildAssignment, buildProfile } from '../../../../test/factories';
 import { createFakeApi } from '../../../../test/fakeApi';
-import { advanceTime, renderApp, setOnline } from '../../../../test/renderApp';
+import { advanceTime, pressButton, renderApp, setOnline } from '../../../../test/renderApp';
 
 const SCORE_LABEL = 'Wellness score 75 of 100';
 
@@ -121,14 +122,60 @@ test('an athlete can check in while Today fails to load', async () => {
   expect(screen.getByLabelText(SCORE_LABEL)).toBeOnTheScreen();
 });
 
-test('a refused check-in is reported and is due again', async () => {
+test('pull to refresh sends a pending check-in', async () => {
   const { api } = await renderToday();
-  api.refuseRequests('submitCheckIn', 400, 'VALIDATION_FAILED');
-
+  const restoreRoute = api.refuseRequests('submitCheckIn', 503, 'INTERNAL_ERROR');
   await submitCheckIn();
+  restoreRoute();
 
-  expect(screen.getByText('1 entry was not sent')).toBeOnTheScreen();
-  expect(queryCheckInButton()).toBeOnTheScreen();
+  await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+  await advanceTime();
+
+  expect(api.records.checkIns).toHaveLength(1);
+});
+
+describe('a refused check-in', () => {
+  const NOTICE_TITLE = '1 entry was not sent';
+
+  async function submitRefusedCheckIn() {
+    const { api } = await renderToday();
+    const restoreRoute = api.refuseRequests('submitCheckIn', 400, 'VALIDATION_FAILED');
+    await submitCheckIn();
+    restoreRoute();
+  }
+
+  test('is reported and is due again', async () => {
+    await submitRefusedCheckIn();
+
+    expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+    expect(queryCheckInButton()).toBeOnTheScreen();
+  });
+
+  test('fills the form with its answers', async () => {
+    await submitRefusedCheckIn();
+
+    await pressButton('Check in');
+
+    expect(getSlider('Fatigue')).toHaveAccessibilityValue({ text: '3 of 5, Normal' });
+  });
+
+  test('leaves "Not sent" when another one of its date is saved', async () => {
+    await submitRefusedCheckIn();
+
+    await submitCheckIn();
+
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
+
+  test('stays in "Not sent" when the next day’s check-in is saved', async () => {
+    jest.setSystemTime(new Date('2027-03-08T23:59:30+01:00'));
+    await submitRefusedCheckIn();
+    await advanceTime(60_000);
+
+    await submitCheckIn();
+
+    expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+  });
 });
 
 describe('left open past midnight', () => {
