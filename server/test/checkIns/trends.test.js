@@ -9,6 +9,7 @@ import {
   getRelativeDate,
   listPrecedingDays,
   moveAthlete,
+  postCheckIn,
 } from '../support/wellnessFactories.js';
 
 const server = await setUpTestServer();
@@ -76,6 +77,21 @@ test("a coach's trends derive nothing from check-ins recorded in another club", 
   assert.deepEqual(
     { checkInBaselines: checkIns.map((checkIn) => checkIn.baseline), streak, baseline },
     { checkInBaselines: [null], streak: { current: 1, best: 1 }, baseline: null },
+  );
+});
+
+test("a check-in sent again in a new club shows that club's coach only the new content", async () => {
+  const { athlete } = await createSquad(server);
+  await postCheckIn(server, athlete, { note: 'For the former coach' }).expect(200);
+  const newSquad = await createSquad(server, { athleteCount: 0 });
+  await moveAthlete(server, athlete, newSquad);
+
+  await postCheckIn(server, athlete).expect(200);
+
+  const { checkIns } = await fetchTrends(newSquad.coach, athlete);
+  assert.deepEqual(
+    checkIns.map(({ note }) => note),
+    [null],
   );
 });
 

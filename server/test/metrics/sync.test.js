@@ -4,7 +4,13 @@ import { test } from 'node:test';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../src/utils/time.js';
 import { createSquad } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { buildReading, fetchMetricHistory, postReadings } from '../support/wellnessFactories.js';
+import {
+  buildReading,
+  fetchBody,
+  fetchMetricHistory,
+  moveAthlete,
+  postReadings,
+} from '../support/wellnessFactories.js';
 
 const server = await setUpTestServer();
 
@@ -43,6 +49,19 @@ test("a watch's correction of last night's sleep replaces the value", async () =
   await postReadings(athlete, [{ ...reading, value: 425 }]);
 
   assert.deepEqual(await fetchValues(athlete, 'sleep_minutes'), [425]);
+});
+
+test("a reading corrected after a change of club stays hidden from the new club's coach", async () => {
+  const { athlete } = await createSquad(server);
+  const reading = buildReading(server, { value: 55 });
+  await postReadings(athlete, [reading]);
+  const newSquad = await createSquad(server, { athleteCount: 0 });
+  await moveAthlete(server, athlete, newSquad);
+
+  await postReadings(athlete, [{ ...reading, value: 58 }]);
+
+  const { items } = await fetchBody(newSquad.coach, `/athletes/${athlete.id}/metrics/resting_hr`);
+  assert.deepEqual([items, await fetchValues(athlete)], [[], [58]]);
 });
 
 test('a reading that arrives a day late takes its position in the history', async () => {

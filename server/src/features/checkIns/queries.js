@@ -33,7 +33,10 @@ export function toCheckIn({ baselineScores, ...row }) {
   };
 }
 
-/** Replaces the date's check-in, unless that one has a later `submittedAt`. */
+/**
+ * Replaces the date's check-in, unless that one has a later `submittedAt`. No earlier content
+ * remains, so the row belongs to `checkIn.clubId` even if it was first sent in another club.
+ */
 export async function upsertCheckIn(db, checkIn) {
   await db.query(
     `INSERT INTO check_ins (athlete_id, club_id, local_date, tz, soreness, fatigue, stress,

@@ -40,7 +40,10 @@ export function deleteManualMetric(db, { id, athleteId }) {
   );
 }
 
-/** Returns `{ healthSyncEnabled, storedCount }`. Stores nothing when the athlete's sync is off. */
+/**
+ * Returns `{ healthSyncEnabled, storedCount }`. Stores nothing when the athlete's sync is off. A
+ * corrected reading keeps its `club_id`, so that a later club's coaches cannot read it.
+ */
 export function upsertSyncedMetrics(db, { athleteId, clubId, readings }) {
   return queryRow(
     db,
@@ -58,8 +61,8 @@ export function upsertSyncedMetrics(db, { athleteId, clubId, readings }) {
        -- A fixed lock order prevents a deadlock between concurrent syncs.
        ORDER BY "externalId"
        ON CONFLICT (athlete_id, external_id) DO UPDATE SET
-         club_id = excluded.club_id, type = excluded.type, value = excluded.value,
-         unit = excluded.unit, measured_at = excluded.measured_at, local_date = excluded.local_date
+         type = excluded.type, value = excluded.value, unit = excluded.unit,
+         measured_at = excluded.measured_at, local_date = excluded.local_date
        WHERE (existing.type, existing.value, existing.measured_at, existing.local_date)
          <> (excluded.type, excluded.value, excluded.measured_at, excluded.local_date)
        RETURNING id
