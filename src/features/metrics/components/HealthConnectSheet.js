@@ -49,7 +49,7 @@ function ConnectButton({ onConnected }) {
   const { healthSyncEnabled } = useProfile();
   const updateProfile = useUpdateProfile();
   const { syncNow } = useHealthSync();
-  const [, saveIsLinked] = useHealthLink();
+  const { createLink } = useHealthLink();
   const [attempt, setAttempt] = useState({ isPending: false, error: null });
 
   async function connectSource() {
@@ -59,7 +59,7 @@ function ConnectButton({ onConnected }) {
         await updateProfile.mutateAsync({ healthSyncEnabled: true });
       }
       await healthSource.requestAccess();
-      await saveIsLinked(true);
+      await createLink();
       syncNow();
       onConnected();
     } catch (error) {
@@ -83,7 +83,7 @@ function ConnectButton({ onConnected }) {
 export function HealthConnectSheet({ onClose }) {
   const { t } = useTranslation();
   const { healthSource } = useAdapters();
-  const [isLinked] = useHealthLink();
+  const { isLinked } = useHealthLink();
   const visibilityText = useVisibilityText();
 
   const footer = isLinked ? (

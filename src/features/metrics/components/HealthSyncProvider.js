@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { useIsOnline } from '@/api/connectivity';
 import { useUploadReadings } from '@/api/metrics';
 import { useProfile } from '@/api/profile';
-import { usePreference } from '@/api/session/usePreference';
 import { useAdapters } from '@/shared/hooks/useAdapters';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
 
@@ -20,8 +19,7 @@ export function HealthSyncProvider({ children }) {
   const { healthSyncEnabled: isSyncEnabled } = useProfile();
   const isOnline = useIsOnline();
   const uploadReadings = useUploadReadings();
-  const [isLinked] = useHealthLink();
-  const [cursors = {}, saveCursors] = usePreference('healthSyncCursors');
+  const { isLinked, cursors, saveCursors } = useHealthLink();
   const [state, setState] = useState({ access: null, isSyncing: false, failures: [] });
   const [requestCount, syncNow] = useReducer((count) => count + 1, 0);
   const canUpload = isLinked && isSyncEnabled && isOnline;

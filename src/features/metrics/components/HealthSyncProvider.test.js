@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, RefreshControl } from 'react-native';
+import { RefreshControl } from 'react-native';
 
 import { DAY_MS, HOUR_MS, parseLocalDate } from '@/shared/utils/time';
 
 import { buildProfile } from '../../../../test/factories';
 import { createFakeApi } from '../../../../test/fakeApi';
 import { createFakeHealthSource } from '../../../../test/fakeHealthSource';
+import { returnToForeground } from '../../../../test/foreground';
 import { buildReading } from '../../../../test/metricFactories';
 import { connectHealthSource, openMetricsTab } from '../../../../test/metricSteps';
 import { advanceTime, pressButton, setOnline } from '../../../../test/renderApp';
@@ -37,6 +38,11 @@ function skipTime(durationMs) {
   jest.setSystemTime(Date.now() + durationMs);
 }
 
+async function changeClub({ api }) {
+  api.records.profile = { ...api.records.profile, membership: buildProfile().membership };
+  await advanceTime(PROFILE_POLL_DELAY_MS);
+}
+
 function listStoredValues({ api }) {
   return api.records.metrics.map(({ value }) => value);
 }
@@ -50,8 +56,6 @@ function delayNextRead(healthSource) {
   healthSource.readMetrics.mockReturnValueOnce(read);
   return resolveRead;
 }
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 describe('what starts a sync', () => {
   test('connecting reads 30 days and shows the result', async () => {
@@ -77,8 +81,7 @@ describe('what starts a sync', () => {
     const app = await openConnectedApp();
     app.healthSource.readings = [buildReading({ value: 52 })];
 
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-    await advanceTime();
+    await returnToForeground();
 
     expect(listStoredValues(app)).toEqual([52]);
   });
@@ -104,6 +107,31 @@ describe('consent', () => {
     await connectHealthSource();
 
     expect(listStoredValues(secondApp)).toEqual([52]);
+  });
+
+  test('an athlete who changed club uploads nothing until they connect again', async () => {
+    const app = await openConnectedApp();
+    await changeClub(app);
+    app.healthSource.readings = [buildReading({ value: 52 })];
+    await pullToRefresh();
+    expect(listStoredValues(app)).toEqual([]);
+
+    await connectHealthSource();
+
+    expect(listStoredValues(app)).toEqual([52]);
+  });
+
+  test('connecting in a new club reads 30 days, not the months since the last sync', async () => {
+    const app = await openConnectedApp({ grantedTypes: ['resting_hr'] });
+    await changeClub(app);
+    jest.setSystemTime(new Date('2027-06-30T10:00:00Z'));
+
+    await connectHealthSource();
+
+    expect(app.healthSource.readMetrics).toHaveBeenLastCalledWith(
+      'resting_hr',
+      parseLocalDate('2027-06-01'),
+    );
   });
 
   test('nothing is read while sync is off', async () => {

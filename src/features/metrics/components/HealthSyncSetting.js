@@ -11,7 +11,7 @@ export function HealthSyncSetting() {
   const { t, describeError } = useTranslation();
   const { healthSource } = useAdapters();
   const { healthSyncEnabled } = useProfile();
-  const [isLinked] = useHealthLink();
+  const { isLinked } = useHealthLink();
   const updateProfile = useUpdateProfile();
   const { showError } = useToast();
 
