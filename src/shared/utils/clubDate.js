@@ -1,7 +1,7 @@
 import { toLocalDate } from './time';
 
 /** Hermes rejects zones that the phone's zone data lacks; the device's date stands in for those. */
-function getDateInZone(instant, timeZone) {
+export function getDateInZone(instant, timeZone) {
   try {
     const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
     const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(instant).split('/');

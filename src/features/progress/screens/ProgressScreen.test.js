@@ -1,9 +1,18 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { LIVE_POLL_INTERVAL_MS } from '@/api/screenQueries';
+import { DAY_MS, MINUTE_MS } from '@/shared/utils/time';
+
 import { buildCheckIn } from '../../../../test/checkInFactories';
-import { buildProfile } from '../../../../test/factories';
+import { buildProfile, NOW } from '../../../../test/factories';
 import { createFakeApi } from '../../../../test/fakeApi';
-import { openTab, pressButton, pressControl, renderApp } from '../../../../test/renderApp';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../test/renderApp';
 
 async function renderProgress(records) {
   const app = await renderApp({ profile: buildProfile(), ...records });
@@ -38,6 +47,18 @@ test('the streak and the best streak are shown', async () => {
 
   expect(screen.getByText('12')).toBeOnTheScreen();
   expect(screen.getByText('31')).toBeOnTheScreen();
+});
+
+test('a screen left open past midnight shows the streak of the new date', async () => {
+  const { api } = await renderProgress({ trends: { streak: { current: 12, best: 31 } } });
+  api.records.trends = { streak: { current: 13, best: 31 } };
+
+  jest.setSystemTime(NOW.getTime() + DAY_MS);
+  await advanceTime(MINUTE_MS);
+  await advanceTime(LIVE_POLL_INTERVAL_MS);
+  await advanceTime();
+
+  expect(screen.getByText('13')).toBeOnTheScreen();
 });
 
 test('seven days are today and the six dates before it', async () => {

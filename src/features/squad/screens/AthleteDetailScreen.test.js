@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
+import { LIVE_POLL_INTERVAL_MS } from '@/api/screenQueries';
 import { DAY_MS, MINUTE_MS } from '@/shared/utils/time';
 
 import { buildCheckIn } from '../../../../test/checkInFactories';
@@ -45,6 +46,17 @@ test('trends cached yesterday claim no status for today', async () => {
 
   expect(screen.queryByText(/^(Green|No check-in)$/)).toBeNull();
   expect(screen.getByText('Last check-in: yesterday')).toBeOnTheScreen();
+});
+
+test('a screen left open past midnight loads the status of the new date', async () => {
+  await openAthlete(createCoachApi({ checkIns: [buildCheckIn()] }));
+
+  jest.setSystemTime(NOW.getTime() + DAY_MS);
+  await advanceTime(MINUTE_MS);
+  await advanceTime(LIVE_POLL_INTERVAL_MS);
+  await advanceTime();
+
+  expect(screen.getByText('No check-in')).toBeOnTheScreen();
 });
 
 test('the three latest notes are listed, newest first', async () => {
