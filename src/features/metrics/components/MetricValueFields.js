@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { AppText, FormTextField, Row } from '@/shared/components';
@@ -13,6 +15,10 @@ export function MetricValueFields({ form, type, onSubmit }) {
   const { t } = useTranslation();
   const { getUnit, getRangeTexts } = useMetricFormat();
   const range = getRangeTexts(type);
+  const minutes = useWatch({ control: form.control, name: 'minutes' });
+
+  // The error of `hours` is about the sum of both fields.
+  useEffect(() => form.clearErrors('hours'), [form, minutes]);
 
   function validateValue() {
     const errorKey = findValueError(type, form.getValues());

@@ -40,6 +40,18 @@ test('sleep is typed as hours and minutes', async () => {
   expect(api.records.metrics).toMatchObject([{ type: 'sleep_minutes', value: 462 }]);
 });
 
+test('correcting the minutes clears the range error of sleep', async () => {
+  await openForm('Sleep');
+  await fillField('Hours', '16');
+  await fillField('Minutes', '30');
+  await pressButton('Save');
+  expect(screen.getByText('Enter a value from 0 h to 16 h.')).toBeOnTheScreen();
+
+  await fillField('Minutes', '0');
+
+  expect(screen.queryByText('Enter a value from 0 h to 16 h.')).toBeNull();
+});
+
 test('the error names the range of the type selected last', async () => {
   const { api } = await openForm('Heart rate');
   await pressControl('radio', 'Resting HR');
