@@ -2,4 +2,4 @@ export { WellnessTrends } from './components/WellnessTrends';
 export { TrendsSkeleton } from './components/TrendsSkeleton';
 export { ProgressScreen } from './screens/ProgressScreen';
 export { describeFlaggedItem } from './utils/flaggedItem';
-export { isUsualScore } from './utils/statistics';
+export { isUsualScore } from './utils/usualRange';

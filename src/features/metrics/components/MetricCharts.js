@@ -4,6 +4,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { StyleSheet } from 'react-native';
 
 import { useMetricSummaries } from '@/api/metrics';
+import { selectPeriod } from '@/shared/charts';
 import {
   AppText,
   Card,
@@ -19,8 +20,8 @@ import {
 import { useNow } from '@/shared/hooks/useNow';
 import { useTranslation } from '@/shared/i18n';
 import { colors, sizes } from '@/shared/theme';
+import { toLocalDate } from '@/shared/utils/time';
 
-import { selectPeriod } from '../utils/metricDays';
 import { METRIC_TYPES } from '../utils/metricTypes';
 import { MetricChart } from './MetricChart';
 import { MetricSource } from './MetricSource';
@@ -47,7 +48,7 @@ function MetricChartCard({ athleteId, summary: { type, latest, days }, dayCount,
           <ChevronRight size={20} color={colors.foregroundMuted} />
         </Row>
       </Touchable>
-      <MetricChart type={type} period={selectPeriod(days, dayCount, now)} />
+      <MetricChart type={type} period={selectPeriod(days, toLocalDate(now), dayCount)} />
     </Card>
   );
 }

@@ -1,15 +1,14 @@
 import { getAnswerTone, RATINGS } from '@/features/checkIns';
-import { PeriodPicker } from '@/shared/charts';
+import { PeriodPicker, summarizeField } from '@/shared/charts';
 import { AppText, Card, Sheet, StatRow } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 
-import { summarizeValues } from '../utils/statistics';
 import { PeriodChart } from './PeriodChart';
 
 export function ItemSheet({ item, period, onDayCountChange, onClose }) {
   const { t, formatNumber } = useTranslation();
   const title = t(`checkIns.items.${item}.title`);
-  const statistics = summarizeValues(period.checkIns.map((checkIn) => checkIn[item]));
+  const statistics = summarizeField(period.items, item);
   const isLowerBetter = getAnswerTone(item, RATINGS[0]) === 'green';
   const stats = ['latest', 'mean'].map((key) => ({
     label: t(`progress.statistics.${key}`),

@@ -1,12 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { getAnswerTone } from '@/features/checkIns';
-import { Sparkline } from '@/shared/charts';
+import { getMovingAverages, Sparkline } from '@/shared/charts';
 import { AppText, Card, Row } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 import { colors, radii, spacing, tones } from '@/shared/theme';
-
-import { getMovingAverages } from '../utils/statistics';
 
 const RATING_DOMAIN = [1, 5];
 const MAX_UNSMOOTHED_COUNT = 30;

@@ -1,19 +1,17 @@
-import { LineChart } from '@/shared/charts';
+import { LineChart, summarizeField } from '@/shared/charts';
 import { useTranslation } from '@/shared/i18n';
 import { colors, tones } from '@/shared/theme';
-
-import { summarizeValues } from '../utils/statistics';
 
 /** Charts `field` of the check-ins of `period`. `getTone(checkIn)` colours each dot. */
 export function PeriodChart({ title, period, field, getTone, ticks, band }) {
   const { t, formatNumber } = useTranslation();
-  const { dayCount, startDate, endDate, checkIns } = period;
+  const { dayCount, startDate, endDate, items: checkIns } = period;
   const points = checkIns.map((checkIn) => ({
     localDate: checkIn.localDate,
     value: checkIn[field],
     color: tones[getTone(checkIn)].color,
   }));
-  const statistics = summarizeValues(points.map(({ value }) => value));
+  const statistics = summarizeField(checkIns, field);
   const summary = statistics
     ? t('progress.summary', { title, dayCount, ...statistics, mean: formatNumber(statistics.mean) })
     : t('progress.emptySummary', { title, dayCount });

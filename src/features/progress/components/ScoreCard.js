@@ -4,7 +4,7 @@ import { AppText, Card, Row } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 import { tones } from '@/shared/theme';
 
-import { getUsualRange, MAX_SCORE } from '../utils/statistics';
+import { getUsualRange, MAX_SCORE } from '../utils/usualRange';
 import { PeriodChart } from './PeriodChart';
 
 /** Amber starts at 45 and green at 70. */

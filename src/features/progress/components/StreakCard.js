@@ -1,12 +1,11 @@
+import { summarizeField } from '@/shared/charts';
 import { Card, StatRow } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 import { colors } from '@/shared/theme';
 
-import { summarizeValues } from '../utils/statistics';
-
 export function StreakCard({ streak, period }) {
   const { t } = useTranslation();
-  const statistics = summarizeValues(period.checkIns.map(({ score }) => score));
+  const statistics = summarizeField(period.items, 'score');
   const stats = [
     {
       label: t('progress.statistics.streak'),

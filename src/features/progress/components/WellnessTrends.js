@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { CHECK_IN_ITEMS } from '@/features/checkIns';
-import { PeriodPicker } from '@/shared/charts';
+import { PeriodPicker, selectPeriod } from '@/shared/charts';
 import { Row } from '@/shared/components';
 
-import { selectPeriod } from '../utils/periods';
 import { ItemSheet } from './ItemSheet';
 import { ItemTile } from './ItemTile';
 import { ScoreCard } from './ScoreCard';
@@ -13,7 +12,7 @@ import { StreakCard } from './StreakCard';
 /** The score, streak and six items of `trends` over the last `dayCount` days. */
 export function WellnessTrends({ trends, dayCount, onDayCountChange }) {
   const [openItem, setOpenItem] = useState(null);
-  const period = selectPeriod(trends, dayCount);
+  const period = selectPeriod(trends.checkIns, trends.localDate, dayCount);
 
   return (
     <>
@@ -25,7 +24,7 @@ export function WellnessTrends({ trends, dayCount, onDayCountChange }) {
           <ItemTile
             key={item}
             item={item}
-            checkIns={period.checkIns}
+            checkIns={period.items}
             onPress={() => setOpenItem(item)}
           />
         ))}

@@ -5,7 +5,7 @@ import { useProfile } from '@/api/profile';
 import { useRefreshAthleteData, useTrendsQuery } from '@/api/trends';
 import { MetricCharts } from '@/features/metrics';
 import { SyncNotice } from '@/features/sync';
-import { DEFAULT_DAY_COUNT } from '@/shared/charts';
+import { DEFAULT_DAY_COUNT, selectPeriod } from '@/shared/charts';
 import { ListScreen, Notice, PageTitle, QueryFallback, SectionHeader } from '@/shared/components';
 import { useNow } from '@/shared/hooks/useNow';
 import { useTranslation } from '@/shared/i18n';
@@ -14,7 +14,6 @@ import { getDeviceTimeZone, toLocalDate } from '@/shared/utils/time';
 import { CheckInHistoryRow } from '../components/CheckInHistoryRow';
 import { TrendsSkeleton } from '../components/TrendsSkeleton';
 import { WellnessTrends } from '../components/WellnessTrends';
-import { selectPeriod } from '../utils/periods';
 
 export function ProgressScreen({ navigation }) {
   const { t } = useTranslation();
@@ -25,7 +24,9 @@ export function ProgressScreen({ navigation }) {
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
 
   const trends = query.data;
-  const history = trends ? [...selectPeriod(trends, dayCount).checkIns].reverse() : [];
+  const history = trends
+    ? selectPeriod(trends.checkIns, trends.localDate, dayCount).items.reverse()
+    : [];
 
   const header = (
     <>
