@@ -18,18 +18,31 @@ const MANAGED_QUERY_KEYS = [
   queryKeys.taskBatches,
 ];
 
+/**
+ * A write that resolves once `refreshQueries()` has. A failed write also refreshes, without delaying
+ * its error: the cached data may be out of date, or only the response may have been lost.
+ */
+function useRefreshingMutation(mutationFn, refreshQueries) {
+  return useMutation({
+    mutationFn,
+    onSuccess: refreshQueries,
+    onError() {
+      refreshQueries();
+    },
+  });
+}
+
 /** A manager's write. It resolves once the visible screen shows its result. */
 export function useManagerMutation(mutationFn) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: () => invalidateQueries(queryClient, MANAGED_QUERY_KEYS),
-  });
+  return useRefreshingMutation(mutationFn, () =>
+    invalidateQueries(queryClient, MANAGED_QUERY_KEYS),
+  );
 }
 
 /** A write that changes the caller's own membership, and with it the screens that they get. */
 export function useOwnMembershipMutation(mutationFn) {
-  return useMutation({ mutationFn, onSuccess: useRefreshProfile() });
+  return useRefreshingMutation(mutationFn, useRefreshProfile());
 }
 
 function useClubPath() {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { SectionList } from 'react-native';
 
 import { buildMembership, buildTeam } from '../../../../test/clubFactories';
 import { JOIN_CODE } from '../../../../test/fakeApi/clubs';
@@ -62,6 +63,19 @@ test('a refused activation names the cause', async () => {
   expect(screen.getByText('A team can have at most 500 athletes.')).toBeOnTheScreen();
 });
 
+test('a request that was cancelled meanwhile leaves the list when activating it fails', async () => {
+  const { api } = await openMembers(
+    'Pending',
+    [buildMembership({ state: 'pending' })],
+    [firstTeam],
+  );
+  api.records.memberships.pop();
+
+  await pressButton('Activate Maya Okafor');
+
+  expect(screen.getByText('No requests waiting')).toBeOnTheScreen();
+});
+
 test('bulk activation takes only the selected requests', async () => {
   const members = ['Ana', 'Ben', 'Cleo'].map((displayName) =>
     buildMembership({ displayName, state: 'pending' }),
@@ -122,6 +136,17 @@ test('an athlete can be placed in a second team', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('First Team, Under 19s')).toBeOnTheScreen();
+});
+
+test('scrolling to the end of the list appends the next page', async () => {
+  const memberships = Array.from({ length: 51 }, () => buildMembership());
+  await openMembers('Athletes', memberships);
+  const list = screen.UNSAFE_getByType(SectionList);
+
+  fireEvent(list, 'endReached');
+  await advanceTime();
+
+  expect(list.props.sections[0].data).toEqual(memberships);
 });
 
 test('a search finds a member beyond the first page', async () => {

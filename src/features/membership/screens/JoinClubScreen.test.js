@@ -69,6 +69,19 @@ test('an unknown code is named as such and stays in the field', async () => {
   expect(screen.getByLabelText('Club code')).toHaveDisplayValue('AAAAAAAA');
 });
 
+test('a request whose response was lost leads to the waiting screen', async () => {
+  const { api } = await openJoinScreen();
+  const { joinClub } = api.handlers;
+  api.handlers.joinClub = (request) => {
+    joinClub(request);
+    throw new Error('The connection closed before the response.');
+  };
+
+  await submitCode(JOIN_CODE);
+
+  expect(screen.getByText('Waiting for your club')).toBeOnTheScreen();
+});
+
 test('a code of the wrong length is not sent', async () => {
   const { api } = await openJoinScreen();
 
