@@ -1,10 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Column, ErrorNotice, FormScreen } from '@/shared/components';
+import { AppText, Button, Column, ErrorNotice, FormScreen, NavBar } from '@/shared/components';
 import { colors, spacing } from '@/shared/theme';
 
 /** A titled form with one main button. `submission` is the result of `useFormSubmit`. */
-export function AuthFormScreen({ navBar, title, message, submitLabel, submission, children }) {
+export function AuthFormScreen({
+  navBar = <NavBar />,
+  title,
+  message,
+  submitLabel,
+  submission,
+  children,
+}) {
   return (
     <FormScreen
       navBar={navBar}

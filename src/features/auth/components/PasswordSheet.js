@@ -7,6 +7,7 @@ import { useFormSubmit } from '@/shared/hooks/useFormSubmit';
 import { useTranslation } from '@/shared/i18n';
 import { colors } from '@/shared/theme';
 
+import { getNextFieldProps } from '../utils/fieldOrder';
 import { NewPasswordField, PasswordField } from './PasswordField';
 
 function ForgotPasswordButton({ onSent }) {
@@ -63,9 +64,7 @@ export function PasswordSheet({ onSaved, onClose }) {
           form={form}
           name="currentPassword"
           label={t('auth.password.current')}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
+          {...getNextFieldProps(form, 'password')}
         />
       )}
       <NewPasswordField

@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 
 import { useRequestMagicLink } from '@/api/auth';
-import { NavBar } from '@/shared/components';
 import { useFormSubmit } from '@/shared/hooks/useFormSubmit';
 import { useTranslation } from '@/shared/i18n';
 
@@ -23,7 +22,6 @@ export function RequestLinkScreen({ navigation, route }) {
 
   return (
     <AuthFormScreen
-      navBar={<NavBar />}
       title={t(`auth.requestLink.${purpose}.title`)}
       message={t(`auth.requestLink.${purpose}.message`)}
       submitLabel={t('auth.requestLink.send')}

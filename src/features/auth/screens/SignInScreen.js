@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { useSignIn } from '@/api/auth';
-import { Button, NavBar, TextButton } from '@/shared/components';
+import { Button, TextButton } from '@/shared/components';
 import { useFormSubmit } from '@/shared/hooks/useFormSubmit';
 import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
@@ -12,6 +12,7 @@ import { AuthFormScreen } from '../components/AuthFormScreen';
 import { EmailField } from '../components/EmailField';
 import { PasswordField } from '../components/PasswordField';
 import { normalizeEmail } from '../utils/email';
+import { getNextFieldProps } from '../utils/fieldOrder';
 
 export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -27,18 +28,12 @@ export function SignInScreen({ navigation, route }) {
 
   return (
     <AuthFormScreen
-      navBar={<NavBar />}
       title={t('auth.signIn.title')}
       message={t('auth.signIn.message')}
       submitLabel={t('auth.signIn.action')}
       submission={submission}
     >
-      <EmailField
-        form={form}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField form={form} {...getNextFieldProps(form, 'password')} />
       <PasswordField form={form} enterKeyHint="go" onSubmitEditing={submission.submit} />
       <TextButton
         label={t('auth.signIn.forgotPassword')}

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 
 import { useSignUp } from '@/api/auth';
-import { NavBar, TextButton } from '@/shared/components';
+import { TextButton } from '@/shared/components';
 import { useFormSubmit } from '@/shared/hooks/useFormSubmit';
 import { useTranslation } from '@/shared/i18n';
 
@@ -10,6 +10,7 @@ import { EmailField } from '../components/EmailField';
 import { NameField } from '../components/NameField';
 import { NewPasswordField } from '../components/PasswordField';
 import { normalizeEmail } from '../utils/email';
+import { getNextFieldProps } from '../utils/fieldOrder';
 
 export function SignUpScreen({ navigation }) {
   const { t, language } = useTranslation();
@@ -26,24 +27,13 @@ export function SignUpScreen({ navigation }) {
 
   return (
     <AuthFormScreen
-      navBar={<NavBar />}
       title={t('auth.signUp.title')}
       message={t('auth.signUp.message')}
       submitLabel={t('auth.signUp.action')}
       submission={submission}
     >
-      <NameField
-        form={form}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <EmailField
-        form={form}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <NameField form={form} {...getNextFieldProps(form, 'email')} />
+      <EmailField form={form} {...getNextFieldProps(form, 'password')} />
       <NewPasswordField form={form} enterKeyHint="go" onSubmitEditing={submission.submit} />
       <TextButton
         label={t('auth.signUp.haveAccount')}
