@@ -5,6 +5,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Card, Notice, StatRow } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 
+import { JoinCodeCard } from './JoinCodeCard';
+
 /** `name` is a key of the club's `counts`. Nothing shows while that count is 0. */
 function CountNotice({ counts, name, ...noticeProps }) {
   const { t } = useTranslation();
@@ -22,10 +24,11 @@ function CountNotice({ counts, name, ...noticeProps }) {
   );
 }
 
-/** The club's member counts, with what needs the manager's attention. */
-export function ClubOverview({ counts }) {
+/** The code and the counts. Requests come first, because the code's card fills a small screen. */
+export function ClubOverview({ club }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { counts } = club;
   const { coaches, athletes } = counts;
   const stats = Object.entries({ members: coaches + athletes, coaches, athletes }).map(
     ([name, count]) => ({ value: count, label: t(`club.counts.${name}`, { count }) }),
@@ -40,6 +43,7 @@ export function ClubOverview({ counts }) {
         icon={UserPlus}
         onPress={() => navigation.navigate('Members', { group: 'pending' })}
       />
+      <JoinCodeCard club={club} />
       <Card>
         <StatRow stats={stats} />
       </Card>

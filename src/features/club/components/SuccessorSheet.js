@@ -37,17 +37,20 @@ function CoachList({ query, onSelect, onOpenMembers }) {
     );
   }
   return (
-    <View>
+    <>
       <AppText color={colors.foregroundSecondary}>{t('club.settings.transfer.message')}</AppText>
-      {coaches.map((coach) => (
-        <ListRow
-          key={coach.id}
-          leading={<Avatar name={coach.displayName} />}
-          title={coach.displayName}
-          subtitle={coach.email}
-          onPress={() => onSelect(coach)}
-        />
-      ))}
+      <View>
+        {' '}
+        {coaches.map((coach) => (
+          <ListRow
+            key={coach.id}
+            leading={<Avatar name={coach.displayName} />}
+            title={coach.displayName}
+            subtitle={coach.email}
+            onPress={() => onSelect(coach)}
+          />
+        ))}
+      </View>
       {query.hasNextPage && (
         <TextButton
           label={t('club.settings.transfer.showMore')}
@@ -55,7 +58,7 @@ function CoachList({ query, onSelect, onOpenMembers }) {
           onPress={() => query.fetchNextPage()}
         />
       )}
-    </View>
+    </>
   );
 }
 

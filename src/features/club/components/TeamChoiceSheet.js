@@ -31,18 +31,21 @@ function TeamChoices({ teams, teamIds, onChange }) {
     );
   }
   return (
-    <View>
+    <>
       <AppText color={colors.foregroundSecondary}>{t('club.teamChoice.message')}</AppText>
-      {teams.map(({ id, name, athleteCount }) => (
-        <ChoiceRow
-          key={id}
-          title={name}
-          subtitle={t('club.teams.athleteCount', { count: athleteCount })}
-          isChecked={teamIds.includes(id)}
-          onPress={() => onChange(toggleId(teamIds, id))}
-        />
-      ))}
-    </View>
+      <View>
+        {' '}
+        {teams.map(({ id, name, athleteCount }) => (
+          <ChoiceRow
+            key={id}
+            title={name}
+            subtitle={t('club.teams.athleteCount', { count: athleteCount })}
+            isChecked={teamIds.includes(id)}
+            onPress={() => onChange(toggleId(teamIds, id))}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 

@@ -16,7 +16,6 @@ import {
 import { useTranslation } from '@/shared/i18n';
 
 import { ClubOverview } from '../components/ClubOverview';
-import { JoinCodeCard } from '../components/JoinCodeCard';
 import { ManagementLinks } from '../components/ManagementLinks';
 import { SetupGuide } from '../components/SetupGuide';
 import { useIsCoaching } from '../hooks/useManagerNavigation';
@@ -53,8 +52,7 @@ export function ClubScreen({ navigation }) {
       {isCoaching && <ManagementLinks />}
       {club ? (
         <>
-          <JoinCodeCard club={club} />
-          <ClubOverview counts={club.counts} />
+          <ClubOverview club={club} />
           <SetupGuide club={club} />
         </>
       ) : (
