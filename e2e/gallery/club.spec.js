@@ -29,6 +29,9 @@ test('the club and its settings', async ({ openApp, signIn, t, capture }) => {
   await pressButton(page, new RegExp(t('club.settings.transfer.title')));
   await expect(getVisibleText(page, 'Theo Marsh')).toBeVisible();
   await capture(page, 'club-settings-transfer');
+  await pressButton(page, /Theo Marsh/);
+  await capture(page, 'club-settings-transfer-confirm');
+  await pressButton(page, t('common.cancel'));
   await pressButton(page, t('common.close'));
   await pressButton(page, new RegExp(t('club.settings.close.title')));
   await capture(page, 'club-settings-close-blocked');
@@ -63,6 +66,7 @@ test('members', async ({ openApp, signIn, t, capture }) => {
   await pressButton(page, /Dana Whitlock/);
   await capture(page, 'members-menu');
   await pressButton(page, t('club.actions.deactivate.label'));
+  await capture(page, 'members-deactivate');
   await pressButton(page, t('club.actions.deactivate.label'));
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await capture(page, 'members-coaches');
@@ -72,6 +76,10 @@ test('members', async ({ openApp, signIn, t, capture }) => {
   await expect(getVisibleText(page, 'Jade Morrison')).toBeVisible();
   await expect(getVisibleText(page, 'Ali Demir')).toBeHidden();
   await capture(page, 'members-search');
+
+  await page.getByLabel(t('club.members.search')).fill('xyz');
+  await expect(getVisibleText(page, t('club.noMatch.title'))).toBeVisible();
+  await capture(page, 'members-no-match');
 });
 
 test('teams', async ({ openApp, signIn, t, capture }) => {
@@ -125,4 +133,12 @@ test('a new club whose manager coaches', async ({ server, openApp, language, t, 
   await captureLoadingAndError({ page, t, capture, name: 'club', url: /\/clubs\//, openScreen });
   await expect(getVisibleText(page, t('club.code.title'), { exact: true })).toBeVisible();
   await capture(page, 'club-coaching');
+
+  await pressButton(page, t('club.settings.title'));
+  await pressButton(page, new RegExp(t('club.settings.transfer.title')));
+  await expect(getVisibleText(page, t('club.settings.transfer.emptyTitle'))).toBeVisible();
+  await capture(page, 'club-settings-transfer-empty');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, new RegExp(t('club.settings.close.title')));
+  await capture(page, 'club-settings-close');
 });
