@@ -23,7 +23,6 @@ paths:
                       items: { $ref: ./common.yaml#/schemas/Uuid }
                     deadline: { $ref: ./common.yaml#/schemas/NullableTimestamp }
                     templateId: { $ref: ./common.yaml#/schemas/Uuid }
-                    saveAsTemplate: { type: boolean }
       responses:
         '201':
           description: Created.

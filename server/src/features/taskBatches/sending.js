@@ -1,9 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { runInTransaction } from '../../db/transaction.js';
 import { createFieldError } from '../../http/errors.js';
 import { parseExercise } from '../exercises/exercise.js';
-import { saveTemplate } from '../templates/library.js';
 import { markTemplateUsed } from '../templates/queries.js';
 import { parseDeadline, rejectPastDeadline } from './deadline.js';
 import { insertAssignments, insertBatch, linkTemplate } from './queries.js';
@@ -18,15 +15,12 @@ async function assignRecipients(client, { id, teamId, athleteIds }) {
   }
 }
 
-/** Returns the template to link, or null. A `templateId` that the coach does not own is ignored. */
-async function resolveTemplate(client, { input, coach, exercise, now }) {
-  if (input.saveAsTemplate) {
-    return saveTemplate(client, { id: randomUUID(), coach, exercise, now });
+/** A `templateId` that is not in the coach's library, such as that of a starter, is ignored. */
+async function recordTemplateUse(client, { input, coach, now }) {
+  const template = await markTemplateUsed(client, { id: input.templateId, coachId: coach.id, now });
+  if (template) {
+    await linkTemplate(client, input.id, template.id);
   }
-  if (input.templateId) {
-    return markTemplateUsed(client, { id: input.templateId, coachId: coach.id, now });
-  }
-  return null;
 }
 
 /** Creates the batch and its assignments, unless a batch with `input.id` exists. */
@@ -49,9 +43,8 @@ export function sendBatchOnce(pool, { input, coach, now }) {
     }
     rejectPastDeadline(deadline, now);
     await assignRecipients(client, input);
-    const template = await resolveTemplate(client, { input, coach, exercise, now });
-    if (template) {
-      await linkTemplate(client, batch.id, template.id);
+    if (input.templateId) {
+      await recordTemplateUse(client, { input, coach, now });
     }
   });
 }

@@ -1,4 +1,3 @@
-import { runInTransaction } from '../../db/transaction.js';
 import { requireCoach } from '../../http/access.js';
 import { requireRecord } from '../../http/errors.js';
 import { parseExercise } from '../exercises/exercise.js';
@@ -14,10 +13,9 @@ export function addTemplateRoutes(router, { pool, clock }) {
   router.put('/templates/:id', async ({ caller, params, body }, response) => {
     requireCoach(caller);
     const exercise = parseExercise(body);
-    const template = await runInTransaction(pool, (client) =>
-      saveTemplate(client, { id: params.id, coach: caller, exercise, now: clock.now() }),
+    response.json(
+      await saveTemplate(pool, { id: params.id, coach: caller, exercise, now: clock.now() }),
     );
-    response.json(template);
   });
 
   router.delete('/templates/:id', async ({ caller, params }, response) => {
