@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { toLocalDate } from '@/shared/utils/time';
+
 import { buildExercise } from './factories';
 
 /** An open assignment as the coach sees it. */
@@ -47,6 +49,7 @@ export function buildTaskBatch(
     deadline: null,
     withdrawnAt: null,
     averageEffort: null,
+    localDate: toLocalDate(new Date()),
     assignments,
     counts: countAssignments(assignments),
     ...overrides,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildExercise, buildProfile, buildSquadEntry } from './factories';
 import { createFakeApi } from './fakeApi';
-import { openTab, pressButton, renderApp } from './renderApp';
+import { fillField, openTab, pressButton, renderApp } from './renderApp';
 
 export function buildTemplate(overrides) {
   return buildExercise({ id: randomUUID(), ...overrides });
@@ -35,6 +35,17 @@ export async function openAssignForm(records) {
   const { api } = await renderApp({ api: createCoachApi(records) });
   await pressButton('Assign task');
   return api;
+}
+
+/** `openAssignForm` with the title "Ice bath" filled in. */
+export async function openTitledForm(records) {
+  const api = await openAssignForm(records);
+  await fillField('Title', 'Ice bath');
+  return api;
+}
+
+export function listRecipientNames(batch) {
+  return batch.assignments.map(({ displayName }) => displayName);
 }
 
 /** The next request to `operationId` takes effect, but its response never arrives. */

@@ -137,7 +137,7 @@ schemas:
       - { $ref: ./common.yaml#/schemas/Exercise }
       - { $ref: '#/schemas/TaskBatchSummary' }
       - type: object
-        required: [teamId, teamName, coachName, averageEffort, assignments]
+        required: [teamId, teamName, coachName, averageEffort, localDate, assignments]
         properties:
           teamId: { $ref: ./common.yaml#/schemas/Uuid }
           teamName: { type: string }
@@ -146,6 +146,9 @@ schemas:
             nullable: true
             description: Null once the coach has deleted their account.
           averageEffort: { type: number, nullable: true }
+          localDate:
+            description: Today in the club's time zone, the date of each `wellnessStatus`.
+            allOf: [{ $ref: ./common.yaml#/schemas/LocalDate }]
           assignments:
             type: array
             description: Athletes active in the team, by name.

@@ -1,40 +1,19 @@
-import { randomUUID } from 'node:crypto';
-
+import { buildBatchAssignment, buildTaskBatch } from '../complianceFactories';
 import { buildExercise } from '../factories';
 import { Refusal } from './refusal';
 
-function buildOpenAssignment({ athleteId, displayName, status }) {
-  return {
-    id: randomUUID(),
-    athleteId,
-    displayName,
-    state: 'open',
-    isLate: false,
-    completedAt: null,
-    effort: null,
-    comment: null,
-    nudgedAt: null,
-    wellnessStatus: status,
-  };
-}
-
-function buildSentBatch({ profile, squad }, input) {
-  const { teamId, athleteIds, deadline = null, templateId, ...exercise } = input;
+function buildSentBatch({ profile, squad }, { teamId, athleteIds, templateId, ...fields }) {
+  const team = profile.teams.find(({ id }) => id === teamId);
   const recipients = squad.filter(({ athleteId }) => athleteIds?.includes(athleteId) ?? true);
-  const total = recipients.length;
-  return {
-    ...buildExercise(exercise),
-    teamId,
-    teamName: profile.teams.find(({ id }) => id === teamId).name,
+  return buildTaskBatch(team, {
+    ...fields,
     coachName: profile.displayName,
     isWholeTeam: !athleteIds,
-    deadline,
     createdAt: new Date().toISOString(),
-    withdrawnAt: null,
-    counts: { done: 0, open: total, overdue: 0, total, late: 0, excused: 0 },
-    averageEffort: null,
-    assignments: recipients.map(buildOpenAssignment),
-  };
+    assignments: recipients.map(({ athleteId, displayName, status }) =>
+      buildBatchAssignment({ athleteId, displayName, wellnessStatus: status }),
+    ),
+  });
 }
 
 export const taskBatchHandlers = {

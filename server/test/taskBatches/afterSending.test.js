@@ -207,6 +207,13 @@ describe("the coach's view of a task", () => {
     );
   });
 
+  test("dates the wellness statuses in the club's time zone", async () => {
+    const task = await createSquadWithBatch(server, { timezone: 'Asia/Tokyo' });
+    server.clock.setTime('2027-03-09T00:00:00+09:00');
+
+    assert.equal((await getBatch(task)).localDate, '2027-03-09');
+  });
+
   test("drops the wellness status at the club's midnight", async () => {
     const task = await createSquadWithBatch(server, { timezone: 'Asia/Tokyo' });
     await postCheckIn(server, task.athlete, { tz: 'Asia/Tokyo' }).expect(200);

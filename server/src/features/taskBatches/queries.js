@@ -57,7 +57,7 @@ export async function withdrawBatch(db, id, now) {
   );
 }
 
-/** Returns a TaskBatch without its `assignments`, or null. */
+/** Returns a TaskBatch without its `localDate` and `assignments`, or null. */
 export function findBatch(db, id, now) {
   return queryRow(
     db,

@@ -20,13 +20,14 @@ export function addTaskBatchRoutes(router, { pool, clock }) {
     const now = clock.now();
     const batch = await findBatch(pool, batchId, now);
     requireCoachedTeam(caller, batch?.teamId);
+    const localDate = getLocalDate(now, caller.clubTimezone);
     const assignments = await listBatchAssignments(pool, {
       batchId,
       clubId: caller.clubId,
-      localDate: getLocalDate(now, caller.clubTimezone),
+      localDate,
       now,
     });
-    return { ...batch, assignments };
+    return { ...batch, localDate, assignments };
   }
 
   router.post('/task-batches', async ({ caller, body }, response) => {

@@ -20,11 +20,11 @@ import { describeAssignment } from '../utils/taskTexts';
 /** Below this width, in points at the default font size, a badge leaves no room for the name. */
 const MIN_INLINE_BADGE_WIDTH = 360;
 
-function getBadge({ wellnessStatus, isLate }, group, t) {
+function getBadge({ assignment, group, isStatusOutdated }, t) {
   if (isOutstandingGroup(group)) {
-    return <StatusBadge status={wellnessStatus} />;
+    return isStatusOutdated ? null : <StatusBadge status={assignment.wellnessStatus} />;
   }
-  return isLate ? <Badge tone="amber" label={t('compliance.assignment.late')} /> : null;
+  return assignment.isLate ? <Badge tone="amber" label={t('compliance.assignment.late')} /> : null;
 }
 
 /** An athlete in the list `group` of a task. `onSelect` takes the assignment's id. */
@@ -32,6 +32,7 @@ export const AssignmentRow = memo(function AssignmentRow({
   assignment,
   group,
   now,
+  isStatusOutdated,
   isFirst,
   isLast,
   onSelect,
@@ -40,7 +41,7 @@ export const AssignmentRow = memo(function AssignmentRow({
   const { t } = translator;
   const { width, fontScale } = useWindowDimensions();
   const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
-  const badge = getBadge(assignment, group, t);
+  const badge = getBadge({ assignment, group, isStatusOutdated }, t);
   const checkMark = group === 'done' ? <Check size={20} color={colors.statusGreen} /> : null;
 
   return (

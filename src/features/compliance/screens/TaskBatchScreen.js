@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTaskBatchQuery } from '@/api/taskBatches';
+import { useClubDate } from '@/api/useClubDate';
 import { SyncNotice } from '@/features/sync';
 import {
   EmptyState,
@@ -53,6 +54,7 @@ export function TaskBatchScreen({ route }) {
   const { t } = useTranslation();
   const now = useNow();
   const query = useTaskBatchQuery(route.params.batchId);
+  const { isOutdated } = useClubDate(query);
   const [selectedAssignmentId, setSelectedAssignmentId] = useState(null);
   const batch = query.data;
 
@@ -87,6 +89,7 @@ export function TaskBatchScreen({ route }) {
             assignment={item}
             group={section.key}
             now={now}
+            isStatusOutdated={isOutdated}
             isFirst={index === 0}
             isLast={index === section.data.length - 1}
             onSelect={setSelectedAssignmentId}

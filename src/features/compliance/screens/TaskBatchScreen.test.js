@@ -48,6 +48,16 @@ describe('the lists', () => {
     expect(getRowOfMaya()).toHaveTextContent(/Not nudgedRed/);
   });
 
+  test('a cached wellness status is hidden after midnight', async () => {
+    jest.setSystemTime(new Date('2027-03-08T23:59:00+01:00'));
+    const { api } = await openTaskOfMaya({ wellnessStatus: 'red' });
+    await setOnline(api, false);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(getRowOfMaya()).toHaveTextContent(/Not nudged$/);
+  });
+
   test('open athletes move to Overdue offline when the deadline passes', async () => {
     const { api } = await openSentTask({ deadline: '2027-03-08T09:01:00.000Z' });
     await setOnline(api, false);

@@ -18,20 +18,19 @@ import { IncrementalList } from './IncrementalList';
 const INITIAL_ROW_COUNT = 6;
 const MIN_SEARCHABLE_COUNT = 12;
 
-const AthleteRow = memo(function AthleteRow({ athlete, isChosen, onToggle }) {
+const AthleteRow = memo(function AthleteRow({ athlete, isChosen, isStatusOutdated, onToggle }) {
   return (
     <ChoiceRow
       title={athlete.displayName}
       isChecked={isChosen}
-      trailing={<StatusBadge status={athlete.status} />}
+      trailing={!isStatusOutdated && <StatusBadge status={athlete.status} />}
       onPress={() => onToggle(athlete.athleteId)}
     />
   );
 });
 
-function QuickChoices({ athletes, chosenIds, onChange }) {
+function QuickChoices({ redAndAmberIds, chosenIds, onChange }) {
   const { t } = useTranslation();
-  const redAndAmberIds = listRedAndAmberIds(athletes);
   const isRedAndAmberChosen =
     chosenIds.size === redAndAmberIds.length && redAndAmberIds.every((id) => chosenIds.has(id));
 
@@ -58,7 +57,7 @@ function QuickChoices({ athletes, chosenIds, onChange }) {
 }
 
 /** `onToggle(athleteId)` must keep its identity, so that choosing one athlete renders one row. */
-export function AthletePicker({ athletes, athleteIds, onChange, onToggle }) {
+export function AthletePicker({ athletes, athleteIds, isStatusOutdated, onChange, onToggle }) {
   const { t } = useTranslation();
   const chosenIds = new Set(athleteIds);
   const [search, setSearch] = useState('');
@@ -81,7 +80,11 @@ export function AthletePicker({ athletes, athleteIds, onChange, onToggle }) {
 
   return (
     <>
-      <QuickChoices athletes={athletes} chosenIds={chosenIds} onChange={replaceChoice} />
+      <QuickChoices
+        redAndAmberIds={isStatusOutdated ? [] : listRedAndAmberIds(athletes)}
+        chosenIds={chosenIds}
+        onChange={replaceChoice}
+      />
       {(athletes.length >= MIN_SEARCHABLE_COUNT || search !== '') && (
         <SearchField
           label={t('taskAssignment.recipients.search')}
@@ -97,6 +100,7 @@ export function AthletePicker({ athletes, athleteIds, onChange, onToggle }) {
             key={athlete.athleteId}
             athlete={athlete}
             isChosen={chosenIds.has(athlete.athleteId)}
+            isStatusOutdated={isStatusOutdated}
             onToggle={onToggle}
           />
         )}

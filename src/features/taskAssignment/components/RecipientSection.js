@@ -2,6 +2,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useCallback } from 'react';
 import { useController } from 'react-hook-form';
 
+import { useClubDate } from '@/api/useClubDate';
 import { SyncNotice } from '@/features/sync';
 import {
   FieldError,
@@ -24,6 +25,7 @@ import { TeamField } from './TeamField';
 function SquadContent({ recipients, onChange, onToggle }) {
   const { t } = useTranslation();
   const { team, isWholeTeam, recipientIds, squadQuery } = recipients;
+  const { isOutdated } = useClubDate(squadQuery);
   const athletes = squadQuery.data?.items;
 
   if (athletes?.length === 0) {
@@ -57,6 +59,7 @@ function SquadContent({ recipients, onChange, onToggle }) {
         key={team.id}
         athletes={athletes}
         athleteIds={recipientIds}
+        isStatusOutdated={isOutdated}
         onChange={onChange}
         onToggle={onToggle}
       />
