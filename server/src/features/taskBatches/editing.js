@@ -6,7 +6,7 @@ import { updateBatchDeadline, updateBatchExercise } from './queries.js';
 /** Applies the `exercise` and the `deadline` of `changes`; either may be absent. */
 export function editBatch(pool, { batch, changes, now }) {
   const deadline = parseDeadline(changes.deadline);
-  // The edit form sends the current deadline back, which may already have passed.
+  // A repeated request carries the current deadline, which may have passed since.
   const isDeadlineChanged =
     changes.deadline !== undefined && deadline?.getTime() !== batch.deadline?.getTime();
   return runInTransaction(pool, async (client) => {

@@ -15,14 +15,27 @@ import {
   FormScreen,
   NavBar,
   QueryFallback,
+  Row,
   ScrollScreen,
   SectionHeader,
+  SkeletonBlock,
   SkeletonCard,
   useToast,
 } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
+import { sizes } from '@/shared/theme';
 
 import { DeadlineSection } from '../components/DeadlineSection';
+
+/** Leaves out the unedited part, which another coach may have changed since the form opened. */
+function getChanges(values, initialValues) {
+  const exercise = toExercise(values);
+  const isExerciseEdited = JSON.stringify(exercise) !== JSON.stringify(toExercise(initialValues));
+  return {
+    exercise: isExerciseEdited ? exercise : undefined,
+    deadline: values.deadline === initialValues.deadline ? undefined : values.deadline,
+  };
+}
 
 function EditTaskForm({ batch, navBar }) {
   const { t, formatDuration } = useTranslation();
@@ -34,7 +47,7 @@ function EditTaskForm({ batch, navBar }) {
   });
 
   async function saveValues(values) {
-    await updateBatch.mutateAsync({ exercise: toExercise(values), deadline: values.deadline });
+    await updateBatch.mutateAsync(getChanges(values, form.formState.defaultValues));
     showSuccess(t('taskAssignment.edit.saved'));
     // The coach can close the form while the request is pending.
     if (navigation.isFocused()) {
@@ -59,6 +72,20 @@ function EditTaskForm({ batch, navBar }) {
   );
 }
 
+function FormSkeleton() {
+  return (
+    <>
+      <SkeletonBlock width="80%" />
+      <Row>
+        <SkeletonBlock width={70} height={sizes.touchTarget} />
+        <SkeletonBlock width={140} height={sizes.touchTarget} />
+      </Row>
+      <SkeletonCard height={88} />
+      <SkeletonCard height={132} />
+    </>
+  );
+}
+
 export function EditTaskScreen({ route }) {
   const { t } = useTranslation();
   const query = useTaskBatchQuery(route.params.batchId);
@@ -68,7 +95,7 @@ export function EditTaskScreen({ route }) {
     <EditTaskForm batch={query.data} navBar={navBar} />
   ) : (
     <ScrollScreen navBar={navBar}>
-      <QueryFallback query={query} skeleton={<SkeletonCard height={240} />} />
+      <QueryFallback query={query} skeleton={<FormSkeleton />} />
     </ScrollScreen>
   );
 }

@@ -44,6 +44,28 @@ test('the deadline can be removed', async () => {
   expect(api.records.taskBatches[0].deadline).toBeNull();
 });
 
+test('editing the content keeps a deadline that another coach set in the meantime', async () => {
+  const api = await openEditForm();
+  const [batch] = api.records.taskBatches;
+  batch.deadline = '2027-03-10T19:00:00.000Z';
+
+  await fillField('Title', 'Hip openers');
+  await pressButton('Save changes');
+
+  expect(batch).toMatchObject({ title: 'Hip openers', deadline: '2027-03-10T19:00:00.000Z' });
+});
+
+test('editing the deadline keeps content that another coach changed in the meantime', async () => {
+  const api = await openEditForm();
+  const [batch] = api.records.taskBatches;
+  batch.title = 'Hip openers';
+
+  await pressControl('radio', 'None');
+  await pressButton('Save changes');
+
+  expect(batch).toMatchObject({ title: 'Hip openers', deadline: null });
+});
+
 test('a new deadline in the past is refused as soon as it is picked', async () => {
   await openEditForm();
 
