@@ -160,6 +160,18 @@ describe('sending', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Ice bath');
   });
 
+  test('a send that fails after the form was closed is reported', async () => {
+    const api = await openTitledForm();
+    api.handlers.createTaskBatch = () =>
+      new Promise((_resolve, reject) => setTimeout(() => reject(new Error('Network Error')), 1000));
+
+    await pressButton('Send to 4 athletes');
+    await pressButton('Close');
+    await advanceTime(1000);
+
+    expect(screen.getByText(/“Ice bath” didn’t go through/)).toBeOnTheScreen();
+  });
+
   test('leaving an edited form asks first', async () => {
     await openTitledForm();
 
