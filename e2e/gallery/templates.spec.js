@@ -37,7 +37,7 @@ test('a filled library', async ({ signIn, openApp, capture, t }) => {
   await capture(page, 'template-editor-reorder');
 
   await pressButton(page, t('templates.editor.save'));
-  await page.getByRole('textbox', { name: t('templates.library.search') }).fill('rowing');
+  await page.getByRole('textbox', { name: t('templates.library.search') }).fill('kayak');
   await goOffline(page, t);
   await capture(page, 'library-no-match-offline');
 });

@@ -50,6 +50,7 @@ export function LibraryScreen({ navigation }) {
   const openTemplate = templates.find(({ id }) => id === openTemplateId);
   const missingStarters = query.data ? listMissingStarters(starters, templates) : [];
   const offeredStarters = searchTemplates(missingStarters, search);
+  const hasStarterMatch = search !== '' && offeredStarters.length > 0;
 
   const assignTemplate = useCallback(
     (templateId) => navigation.navigate('AssignTask', { templateId }),
@@ -79,7 +80,7 @@ export function LibraryScreen({ navigation }) {
         renderItem={({ item }) => (
           <TemplateCard template={item} onOpen={setOpenTemplateId} onAssign={onAssign} />
         )}
-        empty={<EmptyLibrary query={query} search={search} />}
+        empty={hasStarterMatch ? null : <EmptyLibrary query={query} search={search} />}
         ListFooterComponent={
           offeredStarters.length > 0 ? <StarterSection starters={offeredStarters} /> : null
         }

@@ -31,6 +31,15 @@ test('the search ignores case and accents', async () => {
   expect(screen.queryByText('Easy spin')).toBeNull();
 });
 
+test('a search that matches only a starter does not say that nothing was found', async () => {
+  await openLibrary();
+
+  await fillField('Search exercises', 'calf raises');
+
+  expect(screen.getByText('Calf raises')).toBeOnTheScreen();
+  expect(screen.queryByText('No exercise found')).not.toBeOnTheScreen();
+});
+
 test('a starter is added with its steps and is no longer offered', async () => {
   const api = await openLibrary({ templates: [] });
 
