@@ -60,17 +60,22 @@ export function isOutstandingGroup(group) {
   return group === 'overdue' || group === 'open';
 }
 
-function getAttentionRank({ comment, isLate }) {
-  return (comment ? 2 : 0) + (isLate ? 1 : 0);
+const STATUS_PRIORITIES = { red: 2, amber: 1 };
+
+function getPriority({ state, comment, isLate, wellnessStatus }) {
+  if (state === 'done') {
+    return (comment ? 2 : 0) + (isLate ? 1 : 0);
+  }
+  return STATUS_PRIORITIES[wellnessStatus] ?? 0;
 }
 
 /**
  * Returns the non-empty sections `{ key, data }` of a SectionList. Completions with a comment come
- * first, then late ones; otherwise the order by name stays.
+ * first, then late ones; the other lists start with red, then amber. Otherwise the order by name stays.
  */
 export function groupAssignments(batch, now) {
   const assignments = [...batch.assignments].sort(
-    (first, second) => getAttentionRank(second) - getAttentionRank(first),
+    (first, second) => getPriority(second) - getPriority(first),
   );
   return GROUP_ORDER.map((key) => ({
     key,

@@ -68,3 +68,13 @@ test('completions with a comment or a late flag lead the Done list', () => {
 
   expect(data.map(({ displayName }) => displayName)).toEqual(['Sam', 'Ida', 'Ali']);
 });
+
+test('open athletes are listed red first, then amber', () => {
+  const assignments = [null, 'amber', 'red'].map((wellnessStatus) =>
+    buildBatchAssignment({ wellnessStatus }),
+  );
+
+  const [{ data }] = groupAssignments(buildTaskBatch(TEAM, { assignments }), AFTER_DEADLINE);
+
+  expect(data.map(({ wellnessStatus }) => wellnessStatus)).toEqual(['red', 'amber', null]);
+});
