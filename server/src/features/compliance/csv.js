@@ -9,7 +9,7 @@ const TEXTS_BY_LOCALE = {
   de: {
     headers: [
       'Aufgabe',
-      'Athlet:in',
+      'Athlet',
       'Gesendet',
       'Frist',
       'Status',

@@ -1,4 +1,4 @@
-function getLocalHour(now, dayOffset, hour) {
+function getTimestampAtHour(now, dayOffset, hour) {
   return new Date(now.getFullYear(), now.getMonth(), now.getDate() + dayOffset, hour).toISOString();
 }
 
@@ -9,7 +9,7 @@ export function isPastDeadline(deadline, now) {
 
 /** Returns today 20:00, unless it has passed, and tomorrow 18:00, in the device's time zone. */
 export function listDeadlinePresets(now) {
-  return [getLocalHour(now, 0, 20), getLocalHour(now, 1, 18)].filter(
+  return [getTimestampAtHour(now, 0, 20), getTimestampAtHour(now, 1, 18)].filter(
     (deadline) => !isPastDeadline(deadline, now),
   );
 }
