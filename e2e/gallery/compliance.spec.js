@@ -28,7 +28,6 @@ async function scrollToText(page, text) {
 }
 
 test('team compliance', async ({ server, openApp, signIn, t, capture }) => {
-  test.slow();
   const page = await openApp(await signIn('coach@fettle.test'));
   await captureLoadingAndError({
     page,
@@ -67,7 +66,6 @@ test('team compliance', async ({ server, openApp, signIn, t, capture }) => {
 });
 
 test('one sent task', async ({ server, openApp, signIn, t, capture }) => {
-  test.slow();
   const page = await openApp(await signIn('coach@fettle.test'));
   await openTab(page, t('common.tabs.Tasks'));
   await captureLoadingAndError({
@@ -127,4 +125,25 @@ test('a new team', async ({ server, openApp, language, t, capture }) => {
   await pressRow(page, title);
   await waitForText(page, t('compliance.averageEffort'));
   await capture(page, 'sent-task-long-names');
+
+  await pressRow(page, 'Athlete 2');
+  await pressRow(page, t('compliance.excuse.grant'));
+  await waitForText(page, t('compliance.assignment.excused'));
+  await scrollToText(page, t('compliance.assignment.excused'));
+  await capture(page, 'sent-task-excused');
+});
+
+test('a team without athletes', async ({ server, openApp, language, t, capture }) => {
+  const { coach } = await createSquad(server, { athleteCount: 0 });
+  await coach.api.patch('/me').send({ locale: language }).expect(200);
+  const page = await openApp(coach);
+  await openTab(page, t('common.tabs.Tasks'));
+  await page.getByRole('tab', { name: t('compliance.views.athletes') }).click();
+  await waitForText(page, t('compliance.empty.athletes.message'));
+  await capture(page, 'compliance-no-athletes');
+
+  await page.getByRole('tab', { name: t('compliance.views.tasks') }).click();
+  await pressButton(page, t('compliance.assignTask'));
+  await scrollToText(page, t('taskAssignment.recipients.emptyTeam.title'));
+  await capture(page, 'assign-task-no-athletes');
 });

@@ -1,4 +1,11 @@
-import { expect, getVisibleText, openTab, pressButton, test } from '../support/gallery.js';
+import {
+  captureLoadingAndError,
+  expect,
+  getVisibleText,
+  openTab,
+  pressButton,
+  test,
+} from '../support/gallery.js';
 
 test('assigning a library task', async ({ signIn, openApp, capture, t }) => {
   const page = await openApp(await signIn('coach@fettle.test'));
@@ -44,7 +51,7 @@ test('writing a task', async ({ signIn, openApp, capture, t }) => {
   await capture(page, 'assign-task-invalid');
 });
 
-test('editing a sent task', async ({ signIn, openApp, capture, t }) => {
+test('editing a sent task', async ({ server, signIn, openApp, capture, t }) => {
   const page = await openApp(await signIn('coach@fettle.test'));
   await openTab(page, t('common.tabs.Tasks'));
   await page
@@ -55,4 +62,12 @@ test('editing a sent task', async ({ signIn, openApp, capture, t }) => {
   await pressButton(page, t('compliance.menu.edit'));
   await expect(page.getByRole('textbox', { name: t('templates.form.title') })).toBeVisible();
   await capture(page, 'edit-task-filled');
+
+  // The form opens from the cache, so it has other states only once a refusal has emptied that.
+  const url = '**/task-batches/*';
+  await page.route(url, (route) => route.fulfill({ status: 404, json: { code: 'NOT_FOUND' } }));
+  await server.clock.jumpToNextPoll();
+  await expect(getVisibleText(page, t('errors.codes.NOT_FOUND'))).toBeVisible();
+  const openScreen = () => pressButton(page, t('common.retry'));
+  await captureLoadingAndError({ page, t, capture, name: 'edit-task', url, openScreen });
 });

@@ -48,6 +48,10 @@ test('an empty library', async ({ signIn, openApp, capture, t }) => {
   await expect(getVisibleText(page, t('templates.library.empty.title'))).toBeVisible();
   await capture(page, 'library-empty');
 
+  await getVisibleText(page, t('templates.starters.calfRaises.title')).click();
+  await capture(page, 'library-starter');
+  await pressButton(page, t('common.close'));
+
   await pressButton(page, t('templates.newExercise'));
   await capture(page, 'template-editor-blank');
 
