@@ -1,4 +1,4 @@
-import { createSquad } from '../../server/test/support/factories.js';
+import { createClub, createMember, createSquad } from '../../server/test/support/factories.js';
 import { createBatch } from '../../server/test/support/taskFactories.js';
 import {
   captureLoadingAndError,
@@ -146,4 +146,13 @@ test('a team without athletes', async ({ server, openApp, language, t, capture }
   await pressButton(page, t('compliance.assignTask'));
   await scrollToText(page, t('taskAssignment.recipients.emptyTeam.title'));
   await capture(page, 'assign-task-no-athletes');
+});
+
+test('a coach without a team', async ({ server, openApp, language, t, capture }) => {
+  const { club } = await createClub(server);
+  const coach = await createMember(server, club, { role: 'coach' });
+  await coach.api.patch('/me').send({ locale: language }).expect(200);
+  const page = await openApp(coach);
+  await waitForText(page, t('common.noTeam.title'));
+  await capture(page, 'coach-no-team');
 });
