@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useNudgeAthletes } from '@/api/taskBatches';
 import { useToast } from '@/shared/components';
 import { useTranslation } from '@/shared/i18n';
 
 import { describeNudgeFailure } from '../utils/taskTexts';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Nudges every open athlete of a task and reports it in a toast. When someone was skipped,
@@ -15,6 +17,7 @@ export function useNudge(batchId) {
   const toast = useToast();
   const mutation = useNudgeAthletes(batchId);
   const [partialResult, setPartialResult] = useState(null);
+  const lastTapTimeRef = useRef(0);
 
   function reportResult(result) {
     if (result.skipped.length > 0) {
@@ -28,9 +31,18 @@ export function useNudge(batchId) {
     toast.showError(describeNudgeFailure(error, translator));
   }
 
-  return {
+  function sendNudge() {
+    // A second request would hit the cooldown of the first and report that no nudge was sent.
+    if (Date.now() - lastTapTimeRef.current < DOUBLE_TAP_INTERVAL_MS) {
+      return;
+    }
+    lastTapTimeRef.current = Date.now();
     // Unlike the callbacks of `mutate`, these also run after the coach has left the screen.
-    sendNudge: () => mutation.mutateAsync({}).then(reportResult, reportFailure),
+    mutation.mutateAsync({}).then(reportResult, reportFailure);
+  }
+
+  return {
+    sendNudge,
     isSending: mutation.isPending,
     partialResult,
     dismissResult: () => setPartialResult(null),

@@ -85,6 +85,15 @@ describe('nudging from a card', () => {
     expect(screen.getByText('Nudged 1 athlete')).toBeOnTheScreen();
   });
 
+  test('a double tap sends one request', async () => {
+    const { api } = await openCompliance();
+
+    await pressButton('Nudge 1');
+    await pressButton('Nudge 1');
+
+    expect(api.getRequests('nudgeAthletes')).toHaveLength(1);
+  });
+
   test('the coach is told who was skipped and why', async () => {
     const { api } = await openCompliance();
     const { athleteId, displayName } = buildBatchAssignment({ displayName: 'Jonas Weber' });
