@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useSaveTemplate } from '@/api/templates';
 import {
+  Button,
   Column,
   IconButton,
   ListGroup,
@@ -42,6 +43,11 @@ export function StarterSection({ starters }) {
     }
   }
 
+  function addOpenStarter() {
+    setOpenStarter(null);
+    addStarters([openStarter]);
+  }
+
   return (
     <Column gap="md" style={styles.section}>
       <SectionHeader title={t('templates.library.starters')}>
@@ -71,7 +77,18 @@ export function StarterSection({ starters }) {
         ))}
       </ListGroup>
       {openStarter && (
-        <Sheet title={openStarter.title} onClose={() => setOpenStarter(null)}>
+        <Sheet
+          title={openStarter.title}
+          footer={
+            <Button
+              icon={Plus}
+              label={t('templates.library.add')}
+              disabled={isAdding}
+              onPress={addOpenStarter}
+            />
+          }
+          onClose={() => setOpenStarter(null)}
+        >
           <ExercisePreview exercise={openStarter} />
         </Sheet>
       )}

@@ -50,6 +50,15 @@ test('a starter is added with its steps and is no longer offered', async () => {
   expect(screen.queryByRole('button', { name: 'Add Calf raises' })).toBeNull();
 });
 
+test('a starter can be added from its preview', async () => {
+  const api = await openLibrary({ templates: [] });
+
+  await pressButton(/^Calf raises/);
+  await pressButton('Add to library');
+
+  expect(api.records.templates).toMatchObject([{ title: 'Calf raises' }]);
+});
+
 test('adding all starters again after a lost response creates no duplicate', async () => {
   const api = await openLibrary({ templates: [] });
   dropNextResponse(api, 'saveTemplate');
