@@ -88,8 +88,8 @@ test('one sent task', async ({ server, openApp, signIn, t, capture }) => {
   await pressButton(page, t('compliance.withdraw.action'));
   await capture(page, 'sent-task-withdraw');
   await pressButton(page, t('common.cancel'));
-  await pressButton(page, t('compliance.deadline.extend'));
-  await capture(page, 'sent-task-extend-deadline');
+  await pressButton(page, t('compliance.deadline.change'));
+  await capture(page, 'sent-task-change-deadline');
   await closeSheet(page, t);
   await closeSheet(page, t);
 

@@ -21,7 +21,7 @@ function TaskMenuSheet({ batch, now, onClose }) {
   const withdrawMutation = useWithdrawTaskBatch(batch.id);
   const [nestedSheet, setNestedSheet] = useState(null);
   const deadlineTitle = t(
-    batch.deadline ? 'compliance.deadline.extend' : 'compliance.deadline.set',
+    batch.deadline ? 'compliance.deadline.change' : 'compliance.deadline.set',
   );
   const closeNestedSheet = () => setNestedSheet(null);
 

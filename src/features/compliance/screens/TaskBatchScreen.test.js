@@ -175,7 +175,7 @@ describe('excusing', () => {
 describe('extending the deadline', () => {
   async function openDeadlineSheet() {
     const app = await openSentTask({ deadline: YESTERDAY_EVENING });
-    await chooseMenuItem('Extend deadline');
+    await chooseMenuItem('Change deadline');
     return app;
   }
 

@@ -1,11 +1,10 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useState } from 'react';
 
 import { useProfile } from '@/api/profile';
 import { useRefreshAthleteData, useTrendsQuery } from '@/api/trends';
 import { MetricCharts } from '@/features/metrics';
 import { SyncNotice } from '@/features/sync';
-import { DEFAULT_DAY_COUNT, selectPeriod } from '@/shared/charts';
+import { selectPeriod } from '@/shared/charts';
 import { ListScreen, Notice, PageTitle, QueryFallback, SectionHeader } from '@/shared/components';
 import { useNow } from '@/shared/hooks/useNow';
 import { useTranslation } from '@/shared/i18n';
@@ -14,6 +13,7 @@ import { getDeviceTimeZone, toLocalDate } from '@/shared/utils/time';
 import { CheckInHistoryRow } from '../components/CheckInHistoryRow';
 import { TrendsSkeleton } from '../components/TrendsSkeleton';
 import { WellnessTrends } from '../components/WellnessTrends';
+import { useTrendDayCount } from '../hooks/useTrendDayCount';
 
 export function ProgressScreen({ navigation }) {
   const { t } = useTranslation();
@@ -21,9 +21,9 @@ export function ProgressScreen({ navigation }) {
   const query = useTrendsQuery(profile.id, getDeviceTimeZone());
   const refreshAthleteData = useRefreshAthleteData();
   const currentDate = toLocalDate(useNow());
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
 
   const trends = query.data;
+  const [dayCount, setDayCount] = useTrendDayCount(trends);
   const history = trends
     ? selectPeriod(trends.checkIns, trends.localDate, dayCount).items.reverse()
     : [];

@@ -31,7 +31,7 @@ test('the score chart has a summary for screen readers', async () => {
 
   expect(
     screen.getByRole('img', {
-      name: 'Wellness score over 30 days. Latest 75, average 81.5, lowest 75, highest 88.',
+      name: 'Wellness score over 7 days. Latest 75, average 81.5, lowest 75, highest 88.',
     }),
   ).toBeOnTheScreen();
 });
@@ -102,7 +102,7 @@ test('the small chart of an item opens its full chart', async () => {
 
   await pressButton('Fatigue, latest 4 of 5');
 
-  expect(screen.getByRole('img', { name: /^Fatigue over 30 days. Latest 4/ })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: /^Fatigue over 7 days. Latest 4/ })).toBeOnTheScreen();
   expect(screen.getByText(/^Lower is better/)).toBeOnTheScreen();
 });
 
@@ -123,4 +123,13 @@ test('a failed load can be retried', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('Wellness score')).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-03-02', '7 days'],
+  ['2027-03-01', '30 days'],
+])('a history that starts on %s opens on %s', async (localDate, expectedPeriod) => {
+  await renderProgress({ checkIns: [buildCheckIn({ localDate }), buildCheckIn()] });
+
+  expect(screen.getByRole('tab', { name: expectedPeriod })).toBeSelected();
 });

@@ -1,11 +1,13 @@
 import { useClubDate } from '@/api/useClubDate';
 import { BaselineBadge } from '@/features/checkIns';
 import { AppText, Column, Row, ScoreRing, StatusBadge } from '@/shared/components';
+import { useTranslation } from '@/shared/i18n';
 
 import { LastCheckIn } from './LastCheckIn';
 
-/** Today's status from the trends `query`. `displayName` names the athlete while that loads. */
+/** Today's status and note from the trends `query`. `displayName` names the athlete while that loads. */
 export function AthleteHeader({ query, displayName }) {
+  const { t } = useTranslation();
   const { clubDate, isOutdated } = useClubDate(query);
   const trends = query.data;
   const latestCheckIn = trends?.checkIns.at(-1);
@@ -28,6 +30,9 @@ export function AthleteHeader({ query, displayName }) {
               <LastCheckIn localDate={latestCheckIn.localDate} clubDate={clubDate} />
             )}
           </Row>
+        )}
+        {checkIn?.note && (
+          <AppText variant="secondary">{t('progress.quote', { note: checkIn.note })}</AppText>
         )}
       </Column>
     </Row>

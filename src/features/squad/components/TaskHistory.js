@@ -15,11 +15,16 @@ import {
 import { useTranslation } from '@/shared/i18n';
 import { capitalizeText, joinDetails } from '@/shared/utils/text';
 
-function describeAssignment({ t, formatDayAndTime }, { completedAt, effort, deadline }, now) {
+function describeAssignment(
+  { t, formatDayAndTime },
+  { completedAt, effort, comment, deadline },
+  now,
+) {
   if (completedAt) {
     return joinDetails(
       capitalizeText(formatDayAndTime(completedAt, now)),
       effort && t('squad.tasks.effort', { effort }),
+      comment && t('progress.quote', { note: comment }),
     );
   }
   return deadline

@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useRefreshAthleteData, useTaskHistoryQuery, useTrendsQuery } from '@/api/trends';
 import { MetricCharts } from '@/features/metrics';
-import { TrendsSkeleton, WellnessTrends } from '@/features/progress';
+import { TrendsSkeleton, useTrendDayCount, WellnessTrends } from '@/features/progress';
 import { SyncNotice } from '@/features/sync';
-import { DEFAULT_DAY_COUNT } from '@/shared/charts';
 import { Column, ListScreen, NavBar, QueryFallback, ScrollScreen } from '@/shared/components';
 import { useNow } from '@/shared/hooks/useNow';
 import { spacing } from '@/shared/theme';
@@ -26,9 +24,9 @@ export function AthleteDetailScreen({ route }) {
   const taskQuery = useTaskHistoryQuery(athleteId);
   const refreshAthleteData = useRefreshAthleteData();
   const now = useNow();
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
 
   const trends = trendsQuery.data;
+  const [dayCount, setDayCount] = useTrendDayCount(trends);
   const athleteHeader = <AthleteHeader query={trendsQuery} displayName={displayName} />;
 
   if (!trends) {

@@ -144,3 +144,17 @@ test('an athlete who left the coach’s teams shows an error instead of trends',
   expect(screen.getByText('Couldn’t load this')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Assign task' })).toBeNull();
 });
+
+test('today’s note is quoted beside the status', async () => {
+  await openAthlete(createCoachApi({ checkIns: [buildCheckIn({ note: 'Twisted my ankle' })] }));
+
+  expect(screen.getByText('“Twisted my ankle”')).toBeOnTheScreen();
+});
+
+test('a completed task shows the athlete’s comment', async () => {
+  const completion = { state: 'done', completedAt: NOW.toISOString(), comment: 'Calf still tight' };
+
+  await openAthlete(createCoachApi({ assignments: [buildAssignment(completion)] }));
+
+  expect(screen.getByText(/“Calf still tight”/)).toBeOnTheScreen();
+});
