@@ -1,4 +1,4 @@
-import { getDeviceTimeZone, toLocalDate } from '@/shared/utils/time';
+import { getDeviceTimeZone } from '@/shared/utils/time';
 
 import { storeLatestCheckIn } from './checkIns';
 import { queryKeys } from './queryKeys';
@@ -7,10 +7,6 @@ import { useHttp } from './session/SessionContext';
 import { storeOpenAssignments } from './taskAssignments';
 
 /** @typedef {import('./schema').components['schemas']['Today']} Today */
-
-function isFromEarlierDate({ state }) {
-  return state.data !== undefined && state.data.localDate < toLocalDate(new Date());
-}
 
 /**
  * `data` is a Today. The key holds no date, so that yesterday's response is still there offline.
@@ -29,8 +25,7 @@ export function useTodayQuery(options) {
       }
       return today;
     },
-    // The server's midnight can come later than the phone's, so one refetch is not enough.
-    refetchInterval: (query) => isFromEarlierDate(query) && LIVE_POLL_INTERVAL_MS,
+    refetchInterval: LIVE_POLL_INTERVAL_MS,
     ...options,
   });
 }

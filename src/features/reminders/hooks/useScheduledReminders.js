@@ -25,7 +25,7 @@ export function useScheduledReminders() {
   const queryClient = useQueryClient();
   const { reminderTime, isLoaded, isOn } = useReminderStatus();
   // Refreshes the two caches below on every tab, not only while Today is shown.
-  useTodayQuery({ enabled: isOn });
+  useTodayQuery({ enabled: isOn, refetchInterval: false });
   const checkInDate = useCachedCheckInDate();
   const assignments = useCachedOpenAssignments();
 

@@ -169,7 +169,7 @@ describe('sending', () => {
     await pressButton('Close');
     await advanceTime(1000);
 
-    expect(screen.getByText(/“Ice bath” didn’t go through/)).toBeOnTheScreen();
+    expect(screen.getByText(/What you just sent didn’t go through/)).toBeOnTheScreen();
   });
 
   test('leaving an edited form asks first', async () => {

@@ -57,11 +57,11 @@ export function TodayScreen() {
       {isCardVisible && (
         <CheckInCard localDate={localDate} checkIn={checkIn} recentDays={recentDays} />
       )}
-      {checkIn && !checkIn.isPending && <ReminderOffer />}
       {query.data ? (
         <>
           <NudgeBanners />
           {teams.length > 0 ? <TodayTasks /> : <NoTeamNotice />}
+          {checkIn && !checkIn.isPending && <ReminderOffer />}
           <LatestMetricTiles metrics={query.data.latestMetrics} />
         </>
       ) : (

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { LIVE_POLL_INTERVAL_MS } from '@/api/screenQueries';
+
 import { buildCheckIn } from '../../../../test/checkInFactories';
 import { getSlider, submitCheckIn } from '../../../../test/checkInForm';
 import { buildAssignment, buildProfile } from '../../../../test/factories';
@@ -218,4 +220,14 @@ describe('left open past midnight', () => {
 
     expect(screen.getByLabelText('Streak: 5 days')).toBeOnTheScreen();
   });
+});
+
+test('a task that is sent while Today is open appears by itself', async () => {
+  const { api } = await renderApp({ profile: buildProfile() });
+
+  api.records.assignments.push(buildAssignment({ title: 'Ice bath' }));
+  await advanceTime(LIVE_POLL_INTERVAL_MS);
+  await advanceTime();
+
+  expect(screen.getByText('Ice bath')).toBeOnTheScreen();
 });
