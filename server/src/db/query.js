@@ -1,12 +1,12 @@
 // SQL texts are constants, which bounds this map and the statements that each connection keeps.
-const statementNamesByText = new Map();
+const statementsByText = new Map();
 
 /** pg prepares a named statement once per connection. Planning costs more than most executions. */
-function getStatementName(text) {
-  if (!statementNamesByText.has(text)) {
-    statementNamesByText.set(text, `statement_${statementNamesByText.size}`);
+function getStatement(text) {
+  if (!statementsByText.has(text)) {
+    statementsByText.set(text, { name: `statement_${statementsByText.size}`, keys: null });
   }
-  return statementNamesByText.get(text);
+  return statementsByText.get(text);
 }
 
 function toCamelCase(columnName) {
@@ -15,12 +15,12 @@ function toCamelCase(columnName) {
 
 /** Runs `text` on `db` (a pool or a transaction's client) and returns rows with camelCase keys. */
 export async function queryRows(db, text, values) {
-  const name = getStatementName(text);
-  const { fields, rows } = await db.query({ name, text, values, rowMode: 'array' });
-  const keys = fields.map((field) => toCamelCase(field.name));
+  const statement = getStatement(text);
+  const { fields, rows } = await db.query({ name: statement.name, text, values, rowMode: 'array' });
+  statement.keys ??= fields.map((field) => toCamelCase(field.name));
   return rows.map((row) => {
     const record = {};
-    keys.forEach((key, index) => {
+    statement.keys.forEach((key, index) => {
       record[key] = row[index];
     });
     return record;
