@@ -82,6 +82,14 @@ module.exports = [
         'navigator',
         'crypto',
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="AppText"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'React Native refuses text outside AppText; the browser preview does not.',
+        },
+      ],
       'no-restricted-properties': ['error', ...hermesGaps],
       'no-restricted-imports': [
         'error',

@@ -50,7 +50,11 @@ export function ClubOverview({ club }) {
       <CountNotice
         counts={counts}
         name="athletesWithoutTeam"
-        onPress={() => navigation.navigate('Members', { group: 'athletes' })}
+        onPress={() =>
+          counts.teams === 0
+            ? navigation.navigate('Teams')
+            : navigation.navigate('Members', { group: 'athletes' })
+        }
       />
       <CountNotice
         counts={counts}

@@ -93,7 +93,7 @@ export function SetupGuide({ club }) {
         ))}
         <ListRow
           leading={<IconAvatar icon={Send} tone={isReady ? 'accent' : 'neutral'} />}
-          title={t('club.setup.firstTask.title')}
+          title={t(`club.setup.firstTask.${isCoaching ? 'titleForCoach' : 'title'}`)}
           subtitle={t(`club.setup.firstTask.${isCoaching ? 'hintForCoach' : 'hint'}`)}
           onPress={isReady && isCoaching ? openFirstTask : undefined}
         />

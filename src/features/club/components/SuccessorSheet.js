@@ -40,7 +40,6 @@ function CoachList({ query, onSelect, onOpenMembers }) {
     <>
       <AppText color={colors.foregroundSecondary}>{t('club.settings.transfer.message')}</AppText>
       <View>
-        {' '}
         {coaches.map((coach) => (
           <ListRow
             key={coach.id}

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import Plus from 'lucide-react-native/icons/plus';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useTeamsQuery } from '@/api/teams';
+import { useCreateTeam, useTeamsQuery } from '@/api/teams';
 import {
   AppText,
   Button,
@@ -18,23 +19,47 @@ import { useTranslation } from '@/shared/i18n';
 import { colors } from '@/shared/theme';
 
 import { toggleId } from '../utils/selection';
+import { TeamNameSheet } from './TeamNameSheet';
 
-function TeamChoices({ teams, teamIds, onChange }) {
+/** Lets a new club create its first team without leaving the activation. */
+function FirstTeamOffer({ onCreated }) {
   const { t } = useTranslation();
-  if (teams.length === 0) {
-    return (
+  const createTeam = useCreateTeam();
+  const [isNaming, setIsNaming] = useState(false);
+  return (
+    <>
       <Notice
         icon={Shirt}
         title={t('club.teams.emptyTitle')}
         message={t('club.teamChoice.noTeams')}
       />
-    );
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t('club.teams.new')}
+        onPress={() => setIsNaming(true)}
+      />
+      {isNaming && (
+        <TeamNameSheet
+          title={t('club.teams.new')}
+          confirmLabel={t('club.teams.create')}
+          onSave={async (name) => onCreated(await createTeam.mutateAsync(name))}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function TeamChoices({ teams, teamIds, onChange }) {
+  const { t } = useTranslation();
+  if (teams.length === 0) {
+    return <FirstTeamOffer onCreated={(team) => onChange([team.id])} />;
   }
   return (
     <>
       <AppText color={colors.foregroundSecondary}>{t('club.teamChoice.message')}</AppText>
       <View>
-        {' '}
         {teams.map(({ id, name, athleteCount }) => (
           <ChoiceRow
             key={id}

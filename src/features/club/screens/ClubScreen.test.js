@@ -43,7 +43,7 @@ test('a new request appears by itself', async () => {
 });
 
 test('the notice of athletes without a team leads to the athletes', async () => {
-  await renderManagerApp({ memberships: [buildMembership()] });
+  await renderManagerApp({ memberships: [buildMembership()], teams: [buildTeam()] });
 
   await pressButton(/1 athlete has no team/);
 
@@ -87,4 +87,12 @@ test('the guide ends in the first task once the team has athletes and a coach', 
   await advanceTime(20_000);
 
   expect(screen.getByRole('button', { name: /Send the first task/ })).toBeOnTheScreen();
+});
+
+test('in a club without teams, the notice of athletes without one leads to the teams', async () => {
+  await renderManagerApp({ memberships: [buildMembership()] });
+
+  await pressButton(/1 athlete has no team/);
+
+  expect(screen.getByText('No teams yet')).toBeOnTheScreen();
 });

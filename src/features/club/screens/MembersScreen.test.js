@@ -166,3 +166,16 @@ test('an empty list leads to the club code', async () => {
 
   expect(screen.getByText(JOIN_CODE)).toBeOnTheScreen();
 });
+
+test("a club's first team can be created while choosing a member's teams", async () => {
+  const member = buildMembership();
+  await openMembers('Athletes', [member], []);
+  await chooseAction('Choose teams');
+
+  await pressButton('New team');
+  await fillField('Team name', 'Seniors');
+  await pressButton('Create team');
+  await confirmAction('Save');
+
+  expect(member.teams).toMatchObject([{ name: 'Seniors' }]);
+});
