@@ -11,6 +11,9 @@ import { playErrorHaptic, playSuccessHaptic } from '@/shared/utils/haptics';
 
 import { AppText } from './AppText';
 
+// Clears a tab bar with a main button above it.
+const BOTTOM_OFFSET = 152;
+
 const TOAST_KINDS = {
   success: { Icon: CircleCheck, tone: 'green', durationMs: 2800, playHaptic: playSuccessHaptic },
   error: { Icon: CircleAlert, tone: 'red', durationMs: 5000, playHaptic: playErrorHaptic },
@@ -23,13 +26,13 @@ function ToastMessage({ kind, message }) {
   const insets = useSafeAreaInsets();
   const openFraction = useAnimatedNumber(1, 220);
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (openFraction.get() - 1) * 80 }],
+    transform: [{ translateY: (1 - openFraction.get()) * spacing.xl }],
   }));
 
   return (
     <Animated.View
       role="status"
-      style={[styles.toast, { top: insets.top + spacing.md }, animatedStyle]}
+      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }, animatedStyle]}
     >
       <Icon size={20} color={tones[tone].color} />
       <AppText variant="action" style={styles.message}>
