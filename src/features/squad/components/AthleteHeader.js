@@ -32,7 +32,9 @@ export function AthleteHeader({ query, displayName }) {
           </Row>
         )}
         {checkIn?.note && (
-          <AppText variant="secondary" numberOfLines={2}>{t('progress.quote', { note: checkIn.note })}</AppText>
+          <AppText variant="secondary" numberOfLines={2}>
+            {t('progress.quote', { note: checkIn.note })}
+          </AppText>
         )}
       </Column>
     </Row>
